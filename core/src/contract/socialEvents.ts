@@ -1,0 +1,3 @@
+export const socialServerEvents = [] as const;
+
+export const socialClientEvents = [] as const;

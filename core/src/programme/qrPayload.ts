@@ -1,0 +1,2 @@
+export const sessionQrPayload = (congressId: string, qrCode: string) =>
+  `${congressId}:${qrCode}`;

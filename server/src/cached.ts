@@ -1,0 +1,23 @@
+import { LRUCache } from 'lru-cache';
+
+/** Remembers look-ups, also while they are under way. A failed one is forgotten. */
+export function cached<Value>(
+  load: (key: string) => Promise<Value>,
+  limits: { max: number; ttl?: number },
+) {
+  const entries = new LRUCache<string, Promise<Value>>(limits);
+  return {
+    get(key: string) {
+      let entry = entries.get(key);
+      if (!entry) {
+        entry = load(key);
+        entries.set(key, entry);
+        entry.catch(() => entries.delete(key));
+      }
+      return entry;
+    },
+    forget(key: string) {
+      entries.delete(key);
+    },
+  };
+}

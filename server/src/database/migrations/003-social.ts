@@ -1,0 +1,4 @@
+import type { Kysely } from 'kysely';
+import type { ColumnTypes } from '../columns';
+
+export async function createSocial(_db: Kysely<unknown>, _types: ColumnTypes) {}

@@ -1,0 +1,118 @@
+import type { Readable } from 'node:stream';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { routes, type Api, type RouteName } from '@congress/core/contract/api';
+import type {
+  ParsedInput,
+  Route,
+  RouteOutput,
+} from '@congress/core/contract/route';
+import type { Gate, Membership } from '../auth/gate';
+import { Refusal } from '../refusal';
+
+type Call<R extends Route> = ParsedInput<R> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & (R['access'] extends 'public' ? unknown : { userId: string }) &
+  (R['access'] extends 'member' | 'organizer'
+    ? { membership: Membership }
+    : unknown) &
+  (R extends { upload: true } ? { upload: Readable } : unknown);
+
+type Handler<R extends Route> = (
+  call: Call<R>,
+) => Promise<RouteOutput<R> | FastifyReply>;
+
+export type AddRoute = <Name extends RouteName>(
+  name: Name,
+  handler: Handler<Api[Name]>,
+) => void;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    userId: string;
+  }
+}
+
+const congressIdIn = (input: unknown) =>
+  (input as { congressId?: string } | undefined)?.congressId;
+
+const schemaOf = (
+  { summary, access, params, query, body, response }: Route,
+  operationId: string,
+) => ({
+  summary,
+  operationId,
+  description: `Access: ${access}.`,
+  security: access === 'public' ? [] : [{ bearer: [] }],
+  ...(params && { params }),
+  ...(query && { querystring: query }),
+  ...(body && { body }),
+  ...(response && { response: { 200: response } }),
+});
+
+export function createRouter(fastify: FastifyInstance, gate: Gate) {
+  const unserved = new Set(Object.keys(routes));
+  fastify.decorateRequest('userId', '');
+  // An upload stays a stream, unread until its caller has been admitted.
+  fastify.addContentTypeParser(
+    'application/octet-stream',
+    (_request, stream, done) => done(null, stream),
+  );
+
+  async function identify(request: FastifyRequest) {
+    request.userId = (
+      await gate.identify(
+        request.headers.authorization?.replace(/^Bearer /i, ''),
+      )
+    ).userId;
+  }
+
+  const route: AddRoute = (name, handler) => {
+    const definition: Route = routes[name];
+    const { access } = definition;
+    unserved.delete(name);
+    fastify.route({
+      method: definition.method,
+      url: definition.path,
+      schema: schemaOf(definition, name),
+      onRequest: access === 'public' ? [] : identify,
+      async handler(request, reply) {
+        const { params, query, body, userId } = request;
+        // Only what the route declares counts, or a stray `?congressId=` could vouch for another congress.
+        const congressId =
+          congressIdIn(params) ??
+          congressIdIn(definition.query && query) ??
+          congressIdIn(definition.body && body);
+        const membership =
+          access === 'member' || access === 'organizer'
+            ? await gate.admit(userId, congressId ?? '', access)
+            : undefined;
+        if (definition.upload && body !== request.raw) {
+          throw new Refusal(
+            'invalid',
+            "Send the file's bytes as application/octet-stream.",
+          );
+        }
+        if (!definition.response && !definition.download) {
+          reply.code(204);
+        }
+        const call = {
+          params,
+          query,
+          body,
+          upload: body,
+          userId,
+          membership,
+          request,
+          reply,
+        };
+        return (
+          (await handler(call as unknown as Parameters<typeof handler>[0])) ??
+          (reply.sent ? reply : reply.send())
+        );
+      },
+    });
+  };
+
+  return { route, unserved };
+}
