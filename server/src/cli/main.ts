@@ -1,0 +1,31 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { Refusal } from '../refusal';
+import { serveCommand } from './serveCommand';
+import { ticketCommand } from './ticketCommand';
+
+// Each command imports the database, the server and the readers inside its action, so --help is instant.
+const COMMANDS = [serveCommand, ticketCommand];
+
+/** The system's own errors, such as a full disk, already name their cause and path. */
+const namesItsCause = (error: unknown): error is Error =>
+  error instanceof Refusal || (error instanceof Error && 'syscall' in error);
+
+const program = new Command('conference-congress')
+  .description('Runs the server of the Conference Congress app.')
+  .version(version);
+COMMANDS.forEach(command => program.addCommand(command));
+
+// `export | head` closes the pipe early, which is no fault.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(namesItsCause(error) ? error.message : error);
+  process.exitCode = 1;
+}
