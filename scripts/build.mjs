@@ -1,0 +1,6 @@
+import { buildServer, buildWebApp } from './lib/build.mjs';
+import { install } from './lib/install.mjs';
+
+await install();
+await buildServer();
+await buildWebApp();

@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs';
+import {
+  filesIn,
+  inRoot,
+  NPM,
+  readJson,
+  ROOT,
+  setUpStep,
+  tool,
+} from './project.mjs';
+import { whenChanged } from './stamp.mjs';
+
+const INSTALLED = 'node_modules/.package-lock.json';
+const SQLITE_ADDON =
+  'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
+
+// During a global install from git, npm's settings would otherwise send these commands to the global folder.
+const HERE = ['--global=false', '--prefix', ROOT, '--loglevel=error'];
+
+function matchesLockFile() {
+  if (!existsSync(inRoot(INSTALLED))) {
+    return false;
+  }
+  const installed = readJson(INSTALLED).packages;
+  return Object.entries(readJson('package-lock.json').packages).every(
+    ([path, { version, optional, devOptional }]) =>
+      path === '' ||
+      optional ||
+      devOptional ||
+      (path in installed && installed[path].version === version),
+  );
+}
+
+/** Installs what the lock file lists, unless that is there already, and applies our patches. */
+export async function installPackages() {
+  if (!matchesLockFile()) {
+    // Without --ignore-scripts, this would run `prepare`, which calls this function.
+    setUpStep('Installing packages (once, a few minutes)', [
+      ...NPM,
+      ...['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund'],
+      ...HERE,
+    ]);
+  }
+  await whenChanged('node_modules/.patched', filesIn('patches'), () =>
+    setUpStep('Patching native libraries', [
+      ...tool('patch-package'),
+      '--error-on-fail',
+    ]),
+  );
+}
+
+/** All that the server needs to run from this checkout. */
+export async function install() {
+  await installPackages();
+  if (!existsSync(inRoot(SQLITE_ADDON))) {
+    setUpStep('Setting up SQLite (once, up to two minutes)', [
+      ...NPM,
+      ...['rebuild', 'better-sqlite3', '--ignore-scripts=false'],
+      ...HERE,
+    ]);
+  }
+}
