@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { Refusal } from '../refusal';
+import { backupCommand } from './backupCommand';
+import { restoreCommand } from './restoreCommand';
 import { serveCommand } from './serveCommand';
 import { ticketCommand } from './ticketCommand';
 
 // Each command imports the database, the server and the readers inside its action, so --help is instant.
-const COMMANDS = [serveCommand, ticketCommand];
+const COMMANDS = [serveCommand, ticketCommand, backupCommand, restoreCommand];
 
 /** The system's own errors, such as a full disk, already name their cause and path. */
 const namesItsCause = (error: unknown): error is Error =>

@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import { cp, mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { extract } from 'tar';
+import type { Context } from '../context';
+import type { Db } from '../database/connection';
+import { SQLITE_FILE } from '../database/sqlite';
+import { UPLOADS_FOLDER } from '../files/uploads';
+import { Refusal } from '../refusal';
+import { copyTables, tablesInOrder } from './copyTables';
+import { withSqliteIn, withStaging } from './staging';
+
+async function refuseUnlessEmpty(db: Db) {
+  for (const table of ['congresses', 'users'] as const) {
+    if (await db.selectFrom(table).select('id').limit(1).executeTakeFirst()) {
+      throw new Refusal(
+        'invalid',
+        `This database holds ${table} already, and a restore overwrites nothing. Use a new folder with --data, or an empty database in DATABASE_URL.`,
+      );
+    }
+  }
+}
+
+async function unpack(file: string, folder: string) {
+  const unusable = (cause: string) =>
+    new Refusal('invalid', `${file} isn't a whole backup: ${cause}.`);
+  await mkdir(join(folder, UPLOADS_FOLDER));
+  await extract({
+    file,
+    cwd: folder,
+    strict: true,
+    preserveOwner: false,
+    filter: (_path, entry) => 'type' in entry && entry.type === 'File',
+  }).catch((error: Error) => {
+    throw 'syscall' in error ? error : unusable(error.message);
+  });
+  if (!existsSync(join(folder, SQLITE_FILE))) {
+    throw unusable('it holds no database');
+  }
+}
+
+/** Fills an empty database, on either engine, from a backup. Its tables arrive all or not at all. */
+export const restore = (context: Context, file: string) =>
+  withStaging(context, async folder => {
+    await unpack(file, folder);
+    await withSqliteIn(folder, backup =>
+      context.write(async ({ db }) => {
+        await refuseUnlessEmpty(db);
+        await cp(
+          join(folder, UPLOADS_FOLDER),
+          join(context.settings.dataDir, UPLOADS_FOLDER),
+          { recursive: true },
+        );
+        await copyTables(backup.connection, db, await tablesInOrder(backup.db));
+      }),
+    );
+  });
