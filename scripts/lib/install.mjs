@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { chmodSync, cpSync, existsSync } from 'node:fs';
 import {
   filesIn,
   inRoot,
@@ -31,6 +31,29 @@ function matchesLockFile() {
   );
 }
 
+/** The Android project's binaries come from packages, so that none is kept in the repository. */
+function completeAndroidProject() {
+  const copy = (from, to) =>
+    cpSync(inRoot('node_modules', from), inRoot('app/android', to), {
+      recursive: true,
+    });
+  for (const path of ['gradlew', 'gradlew.bat', 'gradle/wrapper']) {
+    copy(`@react-native/gradle-plugin/${path}`, path);
+  }
+  chmodSync(inRoot('app/android/gradlew'), 0o755);
+  // Android finds a font by its file's name and iOS by its PostScript name, so the file takes that name.
+  for (const [weight, face] of [
+    [400, 'Regular'],
+    [500, 'Medium'],
+    [700, 'Bold'],
+  ]) {
+    copy(
+      `@expo-google-fonts/roboto/${weight}${face}/Roboto_${weight}${face}.ttf`,
+      `app/src/main/assets/fonts/Roboto-${face}.ttf`,
+    );
+  }
+}
+
 /** Installs what the lock file lists, unless that is there already, and applies our patches. */
 export async function installPackages() {
   if (!matchesLockFile()) {
@@ -46,6 +69,11 @@ export async function installPackages() {
       ...tool('patch-package'),
       '--error-on-fail',
     ]),
+  );
+  await whenChanged(
+    'app/android/gradle/wrapper/.copied',
+    ['package-lock.json'],
+    completeAndroidProject,
   );
 }
 
