@@ -10,15 +10,17 @@ export async function createProgramme(
       .createTable(table)
       .addColumn('id', key, primary)
       .addColumn('congressId', key, ownedBy('congresses'));
+  const importable = (table: string) =>
+    ofCongress(table).addColumn('imported', 'text');
   const entry = (table: string) =>
-    ofCongress(table)
+    importable(table)
       .addColumn('title', 'text', required)
       .addColumn('speakerIds', 'text', required)
       .addColumn('cancelled', 'integer', required)
       .addColumn('revision', 'integer', required);
 
-  await ofCongress('rooms').addColumn('name', 'text', required).execute();
-  await ofCongress('speakers')
+  await importable('rooms').addColumn('name', 'text', required).execute();
+  await importable('speakers')
     .addColumn('name', 'text', required)
     .addColumn('affiliation', 'text')
     .addColumn('photoId', key)
@@ -92,6 +94,13 @@ export async function createProgramme(
     .where('email', 'is not', null)
     .execute();
 
+  await schema
+    .createTable('importHabits')
+    .addColumn('congressId', key, column =>
+      ownedBy('congresses')(column).primaryKey(),
+    )
+    .addColumn('choices', 'text', required)
+    .execute();
   await schema
     .createTable('parts')
     .addColumn('congressId', key, ownedBy('congresses'))

@@ -10,7 +10,12 @@ interface OfCongress {
   congressId: string;
 }
 
-interface Entry extends OfCongress {
+interface Importable extends OfCongress {
+  /** JSON: what the last import said of this row, to tell the file's changes from the console's. */
+  imported: string | null;
+}
+
+interface Entry extends Importable {
   title: string;
   abstract: string | null;
   /** JSON: speakers' ids, in order. */
@@ -21,8 +26,8 @@ interface Entry extends OfCongress {
 }
 
 export interface ProgrammeTables {
-  rooms: OfCongress & { name: string };
-  speakers: OfCongress & {
+  rooms: Importable & { name: string };
+  speakers: Importable & {
     name: string;
     affiliation: string | null;
     bio: string | null;
@@ -58,6 +63,8 @@ export interface ProgrammeTables {
   };
   levels: OfCongress & { name: string; position: number; fileId: string };
   pins: OfCongress & Omit<Pin, 'id'>;
+  /** `choices` is JSON: the organizer's corrections, which later imports reuse. */
+  importHabits: { congressId: string; choices: string };
   parts: {
     congressId: string;
     hash: string;

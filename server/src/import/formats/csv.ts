@@ -1,0 +1,106 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { LIMITS } from '@congress/core/limits';
+import { Refusal } from '../../refusal';
+import { encodingOf } from '../decode';
+import type { Reading } from '../records';
+import { checkRowCount, damaged, rowTooLarge } from '../refusals';
+import { findHeader, type Row } from '../sheet/columns';
+import { readSheets } from '../sheet/readSheets';
+
+const CHUNK_BYTES = 256 * 1024;
+const ROWS_ABOVE_DATA = 50;
+
+const LENIENT: Options = {
+  relax_quotes: true,
+  relax_column_count: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
+/** The separator with which the top of the file shows the best header. */
+function delimiterOf(top: string, { columns }: Reading) {
+  const scored = [',', ';', '\t'].map(delimiter => {
+    const records = parseAtOnce(top, {
+      ...LENIENT,
+      delimiter,
+      to: ROWS_ABOVE_DATA,
+      skip_empty_lines: true,
+      skip_records_with_error: true,
+    });
+    const rows = records.map((cells, number) => ({ cells, number }));
+    return { delimiter, score: findHeader(rows, columns).score };
+  });
+  return scored.sort((a, b) => b.score - a.score)[0]?.delimiter;
+}
+
+function* chunksOf(bytes: Buffer) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+  }
+}
+
+/** UTF-8's é, ü or ’ as Windows-1252 shows them. */
+const GARBLED = /Ã[¡-¼]|â€|^ï»¿/;
+
+function checkEncoding({ number, cells }: Row) {
+  if (cells.some(cell => GARBLED.test(cell))) {
+    throw new Refusal(
+      'import_encoding',
+      `The file is cut short or mixes text encodings, so row ${number} would be garbled. Save it again as UTF-8.`,
+      { row: number },
+    );
+  }
+}
+
+/** Programs write every cell of every row, so a short last row with no line break was cut. */
+function checkEnd(rows: Row[], bytes: Buffer) {
+  const [last, ...before] = rows.slice(-ROWS_ABOVE_DATA).reverse();
+  const width = before[0]?.cells.length ?? 0;
+  const endsLine = bytes.subarray(-2).some(byte => byte === 10 || byte === 13);
+  const even = before.slice(0, 5).every(row => row.cells.length === width);
+  if (last && !endsLine && even && last.cells.length < width) {
+    throw damaged(
+      'CSV',
+      `row ${last.number} ends after ${last.cells.length} of ${width} cells`,
+    );
+  }
+}
+
+export async function readCsv(bytes: Buffer, reading: Reading) {
+  const encoding = encodingOf(bytes);
+  const top = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
+  const rows: Row[] = [];
+  let number = 0;
+  const parser = parse({
+    ...LENIENT,
+    delimiter: delimiterOf(top, reading),
+    max_record_size: LIMITS.rowBytes,
+    on_record(cells) {
+      const row = { number: ++number, cells };
+      if (cells.some(cell => cell.trim() !== '')) {
+        checkRowCount(rows.push(row) - ROWS_ABOVE_DATA);
+      }
+      return null;
+    },
+  });
+  await pipeline(
+    Readable.from(chunksOf(bytes)),
+    iconv.decodeStream(encoding),
+    parser.resume(),
+  ).catch((error: unknown) => {
+    if (!(error instanceof CsvError)) {
+      throw error;
+    }
+    throw error.code === 'CSV_MAX_RECORD_SIZE'
+      ? rowTooLarge(number + 1)
+      : damaged('CSV', `a quote in row ${number + 1} is never closed`);
+  });
+  if (encoding === 'windows-1252') {
+    rows.forEach(checkEncoding);
+  }
+  checkEnd(rows, bytes);
+  return readSheets([{ rows, delimited: true }], reading);
+}

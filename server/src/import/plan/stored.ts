@@ -1,0 +1,63 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Db, Tables } from '../../database/connection';
+
+export const IMPORTED_TABLES = [
+  'rooms',
+  'speakers',
+  'sessions',
+  'talks',
+] as const;
+export type ImportedTable = (typeof IMPORTED_TABLES)[number];
+
+export type RoomRow = Tables['rooms'];
+export type SpeakerRow = Tables['speakers'];
+export type SessionRow = Tables['sessions'];
+export type TalkRow = Tables['talks'];
+
+/** A congress's programme, cancelled entries included. */
+export type Rows = { [Table in ImportedTable]: Tables[Table][] };
+
+export const NO_ROWS: Rows = {
+  rooms: [],
+  speakers: [],
+  sessions: [],
+  talks: [],
+};
+
+export async function readRows(db: Db, congressId: string) {
+  const read = async <Table extends ImportedTable>(table: Table) =>
+    (await db
+      .selectFrom(table as ImportedTable)
+      .selectAll()
+      .where('congressId', '=', congressId)
+      .orderBy('id')
+      .execute()) as Rows[Table];
+  return {
+    rooms: await read('rooms'),
+    speakers: await read('speakers'),
+    sessions: await read('sessions'),
+    talks: await read('talks'),
+  };
+}
+
+export const idList = (json: string | null | undefined) =>
+  JSON.parse(json ?? '[]') as string[];
+
+/**
+ * The same name gives the same id. So a room or speaker deleted in the console doesn't look like a
+ * change in tomorrow's file.
+ */
+export function idFor(
+  congressId: string,
+  name: string,
+  taken: { has(id: string): boolean },
+) {
+  const hex = createHash('sha256')
+    .update(`${congressId} ${name}`)
+    .digest('hex');
+  const id = hex.replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-8$3-a$4-$5',
+  );
+  return taken.has(id) ? randomUUID() : id;
+}

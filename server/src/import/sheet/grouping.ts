@@ -1,0 +1,90 @@
+import { groupBy } from '@congress/core/collections';
+import { nameKey } from '@congress/core/text/fold';
+import { HOUR, MINUTE } from '@congress/core/time/zone';
+import type { SheetRow } from './rows';
+import type { Slot } from './slots';
+
+export interface ScheduledRow extends SheetRow {
+  slot: Slot & { endsAt: number };
+  /** Whether `slot` may be the talk's own time. If not, it is the session's. */
+  mayBeTalkTime: boolean;
+}
+
+/** The rows of one session. */
+export interface Group {
+  rows: ScheduledRow[];
+  startsAt: number;
+  endsAt: number;
+}
+
+/** Several talks that share a slot this long are a session of their own. */
+const SHORTEST_BLOCK = 45 * MINUTE;
+/** Timed talks under one title are one session across a break up to this long. */
+const LONGEST_BREAK = 2 * HOUR;
+
+function isBlock({ rows, startsAt, endsAt }: Group) {
+  const talks = rows.filter(row => row.cells.talk).length;
+  return talks === 0 || (talks > 1 && endsAt - startsAt >= SHORTEST_BLOCK);
+}
+
+/** Whether `next` holds more of a session's timed talks, or is another session of the same name. */
+function belongsTo(session: Group, last: Group, next: Group) {
+  const [lastRow, nextRow] = [last.rows[0], next.rows[0]];
+  if (
+    !lastRow?.mayBeTalkTime ||
+    !nextRow?.mayBeTalkTime ||
+    lastRow.cells.talk === nextRow.cells.talk
+  ) {
+    return false;
+  }
+  const blocks = Number(isBlock(last)) + Number(isBlock(next));
+  const gap = next.startsAt - session.endsAt;
+  return blocks === 0
+    ? gap <= LONGEST_BREAK
+    : blocks === 1
+      ? gap <= 0
+      : gap < 0 && !lastRow.cells.talk;
+}
+
+function joinTimedTalks(rows: ScheduledRow[]) {
+  const slots = [
+    ...groupBy(rows, ({ slot }) => `${slot.startsAt} ${slot.endsAt}`).values(),
+  ]
+    .map((together): Group => ({
+      rows: together,
+      startsAt: together[0]?.slot.startsAt ?? 0,
+      endsAt: together[0]?.slot.endsAt ?? 0,
+    }))
+    .sort((a, b) => a.startsAt - b.startsAt || b.endsAt - a.endsAt);
+  const sessions: Group[] = [];
+  slots.forEach((next, index) => {
+    const [session, last] = [sessions.at(-1), slots[index - 1]];
+    if (session && last && belongsTo(session, last, next)) {
+      next.rows.forEach(row => session.rows.push(row));
+      session.endsAt = Math.max(session.endsAt, next.endsAt);
+    } else {
+      sessions.push({ ...next, rows: [...next.rows] });
+    }
+  });
+  return sessions;
+}
+
+/** In a sheet of sessions, a repeated row is another session, unless it only names other people. */
+function splitRepeats(group: Group): Group[] {
+  const people = group.rows.map(({ cells }) =>
+    [cells.speakers, cells.firstName, cells.lastName, cells.chairs].join(),
+  );
+  return new Set(people).size === people.length
+    ? [group]
+    : group.rows.map(row => ({ ...group, rows: [row] }));
+}
+
+export function groupRows(rows: ScheduledRow[]) {
+  const named = groupBy(rows, ({ cells: { id, code, session, room } }) =>
+    nameKey([id, code, session, room].join('\0')),
+  );
+  const groups = [...named.values()].flatMap(joinTimedTalks);
+  return rows[0]?.cells.talk === undefined
+    ? groups.flatMap(splitRepeats)
+    : groups;
+}
