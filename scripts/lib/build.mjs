@@ -25,7 +25,7 @@ const SHARED_SOURCES = [
 ];
 
 /** Scripts that the server starts as processes of their own. */
-const isWorker = path => /(Worker|Process)\.ts$/.test(path);
+const isWorker = path => /Worker\.ts$/.test(path);
 
 async function bundleServer(sources) {
   const { build } = await import('esbuild');

@@ -2,12 +2,23 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { Refusal } from '../refusal';
 import { backupCommand } from './backupCommand';
+import { demoCommand } from './demoCommand';
+import { exportCommand } from './exportCommand';
+import { importCommand } from './importCommand';
 import { restoreCommand } from './restoreCommand';
 import { serveCommand } from './serveCommand';
 import { ticketCommand } from './ticketCommand';
 
 // Each command imports the database, the server and the readers inside its action, so --help is instant.
-const COMMANDS = [serveCommand, ticketCommand, backupCommand, restoreCommand];
+const COMMANDS = [
+  demoCommand,
+  serveCommand,
+  importCommand,
+  exportCommand,
+  ticketCommand,
+  backupCommand,
+  restoreCommand,
+];
 
 /** The system's own errors, such as a full disk, already name their cause and path. */
 const namesItsCause = (error: unknown): error is Error =>
