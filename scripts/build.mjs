@@ -1,6 +1,5 @@
 import { buildServer, buildWebApp } from './lib/build.mjs';
-import { install } from './lib/install.mjs';
+import { installSqlite } from './lib/install.mjs';
+import { setUp } from './lib/setUp.mjs';
 
-await install();
-await buildServer();
-await buildWebApp();
+await setUp([installSqlite, buildServer, buildWebApp]);

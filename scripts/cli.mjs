@@ -1,10 +1,8 @@
 // The packaged command, run from a checkout.
 import { buildServer, buildWebApp } from './lib/build.mjs';
-import { install } from './lib/install.mjs';
+import { installSqlite } from './lib/install.mjs';
+import { setUp } from './lib/setUp.mjs';
 
-await install();
-await buildServer();
-if (['demo', 'serve'].includes(process.argv[2])) {
-  await buildWebApp();
-}
+const isServing = ['demo', 'serve'].includes(process.argv[2]);
+await setUp([installSqlite, buildServer, ...(isServing ? [buildWebApp] : [])]);
 await import('../dist/main.js');

@@ -78,8 +78,8 @@ export async function buildWebApp() {
   if (!existsSync(inRoot('app/dist/index.html'))) {
     rmSync(inRoot('dist/.web'), { force: true });
   }
-  await whenChanged('dist/.web', [...SHARED_SOURCES, ...sources], () => {
-    setUpStep(
+  await whenChanged('dist/.web', [...SHARED_SOURCES, ...sources], async () => {
+    await setUpStep(
       'Building the web app',
       [...tool('vite'), 'build', '--logLevel', 'warn'],
       inRoot('app'),

@@ -58,7 +58,7 @@ function completeAndroidProject() {
 export async function installPackages() {
   if (!matchesLockFile()) {
     // Without --ignore-scripts, this would run `prepare`, which calls this function.
-    setUpStep('Installing packages (once, a few minutes)', [
+    await setUpStep('Installing packages (once, a few minutes)', [
       ...NPM,
       ...['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund'],
       ...HERE,
@@ -77,11 +77,10 @@ export async function installPackages() {
   );
 }
 
-/** All that the server needs to run from this checkout. */
-export async function install() {
-  await installPackages();
+/** Downloads SQLite's addon, or else compiles it. */
+export async function installSqlite() {
   if (!existsSync(inRoot(SQLITE_ADDON))) {
-    setUpStep('Setting up SQLite (once, up to two minutes)', [
+    await setUpStep('Setting up SQLite (once, up to two minutes)', [
       ...NPM,
       ...['rebuild', 'better-sqlite3', '--ignore-scripts=false'],
       ...HERE,

@@ -1,9 +1,11 @@
-// These scripts run in a bare clone, so they import packages only after `install`.
-import { spawnSync } from 'node:child_process';
+// These scripts run in a bare clone, so they import packages only once those are installed.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-export const ROOT = resolve(import.meta.dirname, '../..');
+export const ROOT = resolve(fileURLToPath(import.meta.url), '../../..');
 
 export const inRoot = (...path) => join(ROOT, ...path);
 
@@ -31,16 +33,16 @@ export const NPM = process.env.npm_execpath?.endsWith('npm-cli.js')
   : ['npm'];
 
 /** Set-up reports on stderr, which leaves stdout to the command that was asked for. */
-export function setUpStep(title, [program, ...args], cwd = ROOT) {
+export async function setUpStep(title, [program, ...args], cwd = ROOT) {
   console.error(`${title}…`);
-  const { status, error } = spawnSync(program, args, {
-    cwd,
-    stdio: ['ignore', process.stderr, process.stderr],
-  });
-  if (status !== 0) {
-    console.error(
-      `${title} failed. ${error?.message ?? 'The cause is above.'}`,
-    );
-    process.exit(1);
+  const [code] = await once(
+    spawn(program, args, {
+      cwd,
+      stdio: ['ignore', process.stderr, process.stderr],
+    }),
+    'close',
+  );
+  if (code !== 0) {
+    throw new Error(`${title} failed. The cause is above.`);
   }
 }
