@@ -37,8 +37,8 @@ const FORMATS = {
   },
 } satisfies Record<string, Format>;
 
-/** Old Office files, PNG, JPEG and gzip, whose zero bytes would pass for UTF-16. */
-const BINARY_MARKS = /^(d0cf11e0|89504e47|ffd8ff|1f8b)/;
+/** How old Office files, PDF, RTF, PNG, JPEG and gzip begin. Each could pass for text. */
+const OTHER_FORMATS = /^(d0cf11e0|25504446|7b5c7274|89504e47|ffd8ff|1f8b)/;
 
 /** By content, because uploads have no name and people rename files. */
 async function formatOf(bytes: Buffer): Promise<Format> {
@@ -51,10 +51,8 @@ async function formatOf(bytes: Buffer): Promise<Format> {
     throw empty();
   }
   // eslint-disable-next-line no-control-regex
-  if (
-    /^%PDF|^\{\\rtf|[\0-\x08]/.test(text) ||
-    BINARY_MARKS.test(head.toString('hex', 0, 4))
-  ) {
+  const isBinary = (text.match(/[\0-\x08]/g)?.length ?? 0) > text.length / 100;
+  if (isBinary || OTHER_FORMATS.test(head.toString('hex', 0, 4))) {
     const { fileTypeFromBuffer } = await import('file-type');
     const kind = (await fileTypeFromBuffer(head).catch(() => null))?.ext;
     throw wrongFormat(

@@ -2,6 +2,8 @@ import { LIMITS } from '@congress/core/limits';
 import { Refusal } from '../refusal';
 import { oneLine, shorten } from './tidy';
 
+const MOST_CELLS = 20_000_000;
+
 export const megabytes = (bytes: number) => Math.round(bytes / 2 ** 20);
 
 export const tooLarge = (limit: number) =>
@@ -66,6 +68,13 @@ export const tooHeavy = () =>
     'import_too_heavy',
     'Reading the file takes too much memory or time. Remove what is not programme, or save it as CSV.',
   );
+
+/** Empty cells count too, since the libraries hold them all. */
+export function checkCellCount(count: number) {
+  if (count > MOST_CELLS) {
+    throw tooHeavy();
+  }
+}
 
 export const interrupted = () =>
   new Refusal(

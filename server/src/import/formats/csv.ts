@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
@@ -7,15 +6,21 @@ import { LIMITS } from '@congress/core/limits';
 import { Refusal } from '../../refusal';
 import { encodingOf } from '../decode';
 import type { Reading } from '../records';
-import { checkRowCount, damaged, rowTooLarge } from '../refusals';
+import {
+  checkCellCount,
+  checkRowCount,
+  damaged,
+  rowTooLarge,
+} from '../refusals';
 import { findHeader, type Row } from '../sheet/columns';
 import { readSheets } from '../sheet/readSheets';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 const ROWS_ABOVE_DATA = 50;
 
 const LENIENT: Options = {
   relax_quotes: true,
+  skip_empty_lines: true,
   relax_column_count: true,
   record_delimiter: ['\r\n', '\n', '\r'],
 };
@@ -27,19 +32,13 @@ function delimiterOf(top: string, { columns }: Reading) {
       ...LENIENT,
       delimiter,
       to: ROWS_ABOVE_DATA,
-      skip_empty_lines: true,
+
       skip_records_with_error: true,
     });
     const rows = records.map((cells, number) => ({ cells, number }));
     return { delimiter, score: findHeader(rows, columns).score };
   });
   return scored.sort((a, b) => b.score - a.score)[0]?.delimiter;
-}
-
-function* chunksOf(bytes: Buffer) {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
-  }
 }
 
 /** UTF-8's é, ü or ’ as Windows-1252 shows them. */
@@ -69,28 +68,42 @@ function checkEnd(rows: Row[], bytes: Buffer) {
   }
 }
 
-export async function readCsv(bytes: Buffer, reading: Reading) {
-  const encoding = encodingOf(bytes);
-  const top = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
+/** Parses chunk by chunk, to refuse as soon as a limit is passed. */
+async function readRows(
+  bytes: Buffer,
+  encoding: ReturnType<typeof encodingOf>,
+  delimiter?: string,
+) {
   const rows: Row[] = [];
-  let number = 0;
+  let [number, cellCount, lengthSinceRow] = [0, 0, 0];
   const parser = parse({
     ...LENIENT,
-    delimiter: delimiterOf(top, reading),
+    delimiter,
     max_record_size: LIMITS.rowBytes,
-    on_record(cells) {
-      const row = { number: ++number, cells };
+    on_record(cells, { records, empty_lines: emptyLines }) {
+      number = records + emptyLines;
+      lengthSinceRow = 0;
+      checkCellCount((cellCount += cells.length));
       if (cells.some(cell => cell.trim() !== '')) {
-        checkRowCount(rows.push(row) - ROWS_ABOVE_DATA);
+        checkRowCount(rows.push({ number, cells }) - ROWS_ABOVE_DATA);
       }
       return null;
     },
   });
-  await pipeline(
-    Readable.from(chunksOf(bytes)),
-    iconv.decodeStream(encoding),
-    parser.resume(),
-  ).catch((error: unknown) => {
+  function* chunks() {
+    const decoder = iconv.getDecoder(encoding);
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+      // The library's own limit doesn't count separators.
+      if (lengthSinceRow > LIMITS.rowBytes + 2 * CHUNK_BYTES) {
+        throw rowTooLarge(number + 1);
+      }
+      const text = decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
+      lengthSinceRow += text.length;
+      yield text;
+    }
+    yield decoder.end() ?? '';
+  }
+  await pipeline(chunks, parser.resume()).catch((error: unknown) => {
     if (!(error instanceof CsvError)) {
       throw error;
     }
@@ -98,6 +111,13 @@ export async function readCsv(bytes: Buffer, reading: Reading) {
       ? rowTooLarge(number + 1)
       : damaged('CSV', `a quote in row ${number + 1} is never closed`);
   });
+  return rows;
+}
+
+export async function readCsv(bytes: Buffer, reading: Reading) {
+  const encoding = encodingOf(bytes);
+  const top = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
+  const rows = await readRows(bytes, encoding, delimiterOf(top, reading));
   if (encoding === 'windows-1252') {
     rows.forEach(checkEncoding);
   }

@@ -4,7 +4,11 @@ import { parsing, wrongFormat } from '../refusals';
 import { child, listOf, readFrab } from './frab';
 
 export async function readFrabJson(bytes: Buffer, reading: Reading) {
-  const root = await parsing('JSON', (): unknown => JSON.parse(decode(bytes)));
+  const json = decode(bytes);
+  // Parsing takes far more memory than the text, so other JSON is turned away unparsed.
+  const root =
+    json.includes('"conference"') &&
+    (await parsing('JSON', (): unknown => JSON.parse(json)));
   const conference = child(child(root, 'schedule') ?? root, 'conference');
   const days = child(conference, 'days');
   if (!Array.isArray(days)) {

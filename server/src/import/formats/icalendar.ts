@@ -12,10 +12,16 @@ import { oneLine } from '../tidy';
 const MOST_REPEATS = 400;
 
 /** Unfolds the bytes, since some programs fold a line in the middle of a character. */
-const unfolded = (bytes: Buffer) =>
-  decode(
-    Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1'),
-  );
+function unfolded(bytes: Buffer) {
+  const lineEnd = bytes.includes('\n') ? '\n' : '\r';
+  const joined = bytes
+    .toString('latin1')
+    .replace(new RegExp(`\r?${lineEnd}[ \t]`, 'g'), '');
+  return decode(Buffer.from(joined, 'latin1'))
+    .split(lineEnd)
+    .map(line => line.trimEnd())
+    .join('\n');
+}
 
 const textOf = (component: ICAL.Component, name: string) =>
   String(component.getFirstPropertyValue(name) ?? '');
@@ -136,7 +142,7 @@ function timesOf(
   if (!start) {
     return { fault: 'no_start' } satisfies Fault;
   }
-  if (start.type === 'date' || String(start.jCal[3]).endsWith('T::')) {
+  if (/^\d{4}-\d\d-\d\d(T::)?$/.test(String(start.jCal[3]))) {
     return { fault: 'all_day' } satisfies Fault;
   }
   const startsAt = instantOf(start);

@@ -1,27 +1,27 @@
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { LIMITS } from '@congress/core/limits';
 import { DAY, SECOND, toIso } from '@congress/core/time/zone';
 import { Refusal } from '../../refusal';
 import type { Reading } from '../records';
 import {
+  checkCellCount,
   checkRowCount,
+  damaged,
   megabytes,
   parsing,
   rowTooLarge,
-  tooHeavy,
   wrongFormat,
 } from '../refusals';
 import { readSheets } from '../sheet/readSheets';
 
 /** Deflate shrinks at most a thousandfold, which bounds what one step can unpack. */
 const STEP_BYTES = 8 * 1024;
+const END_OF_ZIP = 'PK\x05\x06';
 const ROWS_ABOVE_DATA = 1000;
 const LAST_EXCEL_ROW = 2 ** 20;
-/** The library fills the whole rectangle up to the furthest cell. */
-const MOST_CELLS = 10_000_000;
-const ADDRESS =
-  /<(?:\w+:)?(?:row [^<>]*?\br="(\d+)"|c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>)/g;
+const ROW_OR_CELL = /<(?:[^\s<>:]*:)?(row|c)\s([^>]{0,1000})>/g;
+const ADDRESS = /(?:^|[\s"'])r\s*=\s*["']?([A-Z]*)([^"']*)/g;
 
 const columnNumber = (letters: string) =>
   [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
@@ -35,47 +35,68 @@ function extentChecker() {
       Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length).toString(
         'latin1',
       );
-    for (const [, anyRow, letters = '', row = 0] of xml.matchAll(ADDRESS)) {
-      if (Number(anyRow) > LAST_EXCEL_ROW) {
-        checkRowCount(Number(anyRow));
+    for (const [, tag, attributes = ''] of xml.matchAll(ROW_OR_CELL)) {
+      for (const [, letters = '', row = ''] of attributes.matchAll(ADDRESS)) {
+        if (
+          !/^\d+$/.test(row) ||
+          Number(row) > LAST_EXCEL_ROW ||
+          letters.length > 3
+        ) {
+          throw damaged('XLSX', `no cell has the address ${letters}${row}`);
+        }
+        // Empty cells that only carry a style close themselves.
+        if (tag === 'c' && !attributes.endsWith('/')) {
+          rows = Math.max(rows, Number(row));
+          columns = Math.max(columns, columnNumber(letters));
+        }
       }
-      rows = Math.max(rows, Number(row));
-      columns = Math.max(columns, columnNumber(letters));
     }
     checkRowCount(rows - ROWS_ABOVE_DATA);
-    if (rows * columns > MOST_CELLS) {
-      throw tooHeavy();
-    }
+    // The library fills the whole rectangle up to the furthest cell.
+    checkCellCount(rows * columns);
     tail = xml.slice(-200);
   };
 }
 
-/** Unpacks without keeping anything, since the sizes that a zip declares can be false. */
-function checkArchive(bytes: Buffer) {
+function checkUnpackedSize(size: number) {
+  if (size > LIMITS.xlsxUnpackedBytes) {
+    const limit = megabytes(LIMITS.xlsxUnpackedBytes);
+    throw new Refusal(
+      'import_unpacks_too_large',
+      `The file unpacks to more than the limit of ${limit} MB. Save the programme as CSV.`,
+      { megabytes: limit },
+    );
+  }
+}
+
+/**
+ * Unpacks and counts, since the sizes that a zip declares can be false. The library gets a new zip of
+ * just what was checked, because its own unzip can hang on a damaged one.
+ */
+function checkedArchive(bytes: Buffer) {
+  if (bytes.lastIndexOf(END_OF_ZIP) < 0) {
+    throw damaged('XLSX', 'its end is missing');
+  }
   let unpacked = 0;
-  let hasWorkbook = false;
-  const checkSize = (size: number) => {
-    if (size > LIMITS.xlsxUnpackedBytes) {
-      const limit = megabytes(LIMITS.xlsxUnpackedBytes);
-      throw new Refusal(
-        'import_unpacks_too_large',
-        `The file unpacks to more than the limit of ${limit} MB. Save the programme as CSV.`,
-        { megabytes: limit },
-      );
-    }
-  };
+  const parts = new Map<string, Uint8Array>();
   const archive = new Unzip(entry => {
-    checkSize(unpacked + (entry.originalSize ?? 0));
-    hasWorkbook ||= entry.name === 'xl/workbook.xml';
+    checkUnpackedSize(unpacked + (entry.originalSize ?? 0));
     const checkExtent = entry.name.includes('worksheets/')
       ? extentChecker()
       : null;
-    entry.ondata = (error, chunk) => {
+    const chunks: Uint8Array[] = [];
+    entry.ondata = (error, chunk, isLast) => {
       if (error) {
         throw error;
       }
-      checkSize((unpacked += chunk.length));
-      checkExtent?.(chunk);
+      checkUnpackedSize((unpacked += chunk.length));
+      if (/\.(xml|rels)$/.test(entry.name)) {
+        checkExtent?.(chunk);
+        chunks.push(chunk);
+        if (isLast) {
+          parts.set(entry.name, Buffer.concat(chunks.splice(0)));
+        }
+      }
     };
     entry.start();
   });
@@ -86,9 +107,10 @@ function checkArchive(bytes: Buffer) {
       start + STEP_BYTES >= bytes.length,
     );
   }
-  if (!hasWorkbook) {
-    throw wrongFormat('a zip archive, but not a whole Excel workbook');
+  if (!parts.has('xl/workbook.xml')) {
+    throw wrongFormat('a zip archive, but not an Excel workbook');
   }
+  return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }).buffer);
 }
 
 /** The library gives 09:30 as 09:29:59.999. */
@@ -126,8 +148,7 @@ function rowsOf(data: unknown[][]) {
 
 export async function readXlsx(bytes: Buffer, reading: Reading) {
   const sheets = await parsing('XLSX', async () => {
-    checkArchive(bytes);
-    const workbook = await readWorkbook(bytes);
+    const workbook = await readWorkbook(checkedArchive(bytes));
     return workbook.map(({ sheet, data }) => ({
       name: sheet,
       rows: rowsOf(data),

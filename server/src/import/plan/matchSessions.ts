@@ -2,14 +2,9 @@ import { groupBy } from '@congress/core/collections';
 import type { Zone } from '@congress/core/programme/model';
 import { nameKey } from '@congress/core/text/fold';
 import { programmeDayOf } from '@congress/core/time/zone';
+import { titleKey } from '../tidy';
 import { baselineOf, type SourceKeys } from './merge';
-import {
-  likeness,
-  NEARLY_EQUAL,
-  Pairing,
-  titleKey,
-  type KeyOf,
-} from './pairing';
+import { likeness, NEARLY_EQUAL, Pairing, type KeyOf } from './pairing';
 import { idList, type Rows, type SessionRow } from './stored';
 
 export type SessionFacts = SourceKeys &

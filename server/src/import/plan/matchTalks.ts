@@ -1,13 +1,8 @@
 import { groupBy } from '@congress/core/collections';
 import { nameKey } from '@congress/core/text/fold';
+import { titleKey } from '../tidy';
 import { baselineOf, type SourceKeys } from './merge';
-import {
-  likeness,
-  NEARLY_EQUAL,
-  Pairing,
-  titleKey,
-  type KeyOf,
-} from './pairing';
+import { likeness, NEARLY_EQUAL, Pairing, type KeyOf } from './pairing';
 import { idList, type TalkRow } from './stored';
 
 export type TalkFacts = SourceKeys &

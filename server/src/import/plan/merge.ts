@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { ImportCollision } from '@congress/core/contract/imports';
 import { oneLine, tidyText } from '../tidy';
 
@@ -22,7 +22,7 @@ export const baselineOf = <Row extends Importable>({ imported }: Row) =>
   imported === null ? null : (JSON.parse(imported) as Baseline<Row>);
 
 export const digest = (text: string) =>
-  createHash('sha1').update(text).digest('base64url').slice(0, 16);
+  hash('sha1', text, 'base64url').slice(0, 16);
 
 const DIGESTED = new Set(['abstract', 'bio', 'email']);
 

@@ -1,5 +1,4 @@
 import { groupBy } from '@congress/core/collections';
-import { fold } from '@congress/core/text/fold';
 
 /** Past this many comparisons for one key, entries pair with their neighbours in order. */
 const MOST_COMPARISONS = 10_000;
@@ -75,12 +74,6 @@ export class Pairing<View extends { id: string }> {
     }
   }
 }
-
-/** Equal for titles that differ only in case, accents, spacing or punctuation. */
-export const titleKey = (title: string) =>
-  fold(title)
-    .replace(/[^\p{L}\p{N}+#]+/gu, ' ')
-    .trim() || title;
 
 const letterPairs = (text: string) =>
   new Set(

@@ -2,6 +2,7 @@ import { groupBy } from '@congress/core/collections';
 import { nameKey } from '@congress/core/text/fold';
 import type { Place, Problems } from '../problems';
 import type { Person, SessionRecord } from '../records';
+import { titleKey } from '../tidy';
 import {
   baselineOf,
   digest,
@@ -9,7 +10,7 @@ import {
   type FieldGroups,
   type Merging,
 } from './merge';
-import { titleKey } from './pairing';
+
 import { idFor, type SpeakerRow } from './stored';
 
 const FIELDS: FieldGroups<SpeakerRow> = [

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { Db, Tables } from '../../database/connection';
 
 export const IMPORTED_TABLES = [
@@ -52,9 +52,7 @@ export function idFor(
   name: string,
   taken: { has(id: string): boolean },
 ) {
-  const hex = createHash('sha256')
-    .update(`${congressId} ${name}`)
-    .digest('hex');
+  const hex = hash('sha256', `${congressId} ${name}`);
   const id = hex.replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
     '$1-$2-8$3-a$4-$5',

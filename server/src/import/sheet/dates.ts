@@ -24,13 +24,11 @@ const WEEKDAYS =
   thursday jeudi donnerstag jueves, friday vendredi freitag viernes,
   saturday samedi samstag sonnabend sabado`);
 
-/** The index of the only entry that `word` names or abbreviates. */
-function lookUp(table: string[][], word: string) {
-  const found = table.flatMap((spellings, index) =>
+/** The indexes of the entries that `word` names or abbreviates. */
+const lookUp = (table: string[][], word: string) =>
+  table.flatMap((spellings, index) =>
     spellings.some(name => name.startsWith(word)) ? index : [],
   );
-  return found.length === 1 ? found[0] : undefined;
-}
 
 type Parts = Partial<Record<'year' | 'month' | 'day' | 'mark', string>>;
 
@@ -45,7 +43,8 @@ const SPELLINGS = [
 ].map(pattern => new RegExp(String.raw`(?<![\d:]|\d\.)${pattern}`, 'g'));
 
 function written({ year, month = '', day, mark }: Parts): WrittenDate | null {
-  const monthNumber = Number(month) || (lookUp(MONTHS, month) ?? -1) + 1;
+  const [named = -1, another] = lookUp(MONTHS, month);
+  const monthNumber = Number(month) || (another === undefined ? named + 1 : 0);
   return monthNumber === 0
     ? null
     : {
@@ -78,8 +77,8 @@ export function takeDates(text: string) {
     });
   }
   rest = rest.replace(/\b[a-z]{2,}\b\.?/g, word => {
-    const weekday = lookUp(WEEKDAYS, word.replace('.', ''));
-    if (weekday !== undefined) {
+    const [weekday, another] = lookUp(WEEKDAYS, word.replace('.', ''));
+    if (weekday !== undefined && another === undefined) {
       vague.push({ weekday });
     }
     return weekday === undefined ? word : ' ';

@@ -1,6 +1,7 @@
 import { groupBy } from '@congress/core/collections';
-import { nameKey } from '@congress/core/text/fold';
+
 import { HOUR, MINUTE } from '@congress/core/time/zone';
+import { titleKey } from '../tidy';
 import type { SheetRow } from './rows';
 import type { Slot } from './slots';
 
@@ -16,6 +17,8 @@ export interface Group {
   startsAt: number;
   endsAt: number;
 }
+
+const NAMING = ['id', 'code', 'session', 'room'] as const;
 
 /** Several talks that share a slot this long are a session of their own. */
 const SHORTEST_BLOCK = 45 * MINUTE;
@@ -80,10 +83,20 @@ function splitRepeats(group: Group): Group[] {
 }
 
 export function groupRows(rows: ScheduledRow[]) {
-  const named = groupBy(rows, ({ cells: { id, code, session, room } }) =>
-    nameKey([id, code, session, room].join('\0')),
+  // By the exact text first, since most rows repeat it and folding is slow.
+  const spellings = groupBy(rows, ({ cells }) =>
+    NAMING.map(field => cells[field]).join('\0'),
   );
-  const groups = [...named.values()].flatMap(joinTimedTalks);
+  const named = groupBy(spellings, ([spelling]) =>
+    spelling.split('\0').map(titleKey).join('\0'),
+  );
+  const groups = [...named.values()].flatMap(alike =>
+    joinTimedTalks(
+      alike
+        .flatMap(([, some]) => some)
+        .sort((a, b) => (a.place.row ?? 0) - (b.place.row ?? 0)),
+    ),
+  );
   return rows[0]?.cells.talk === undefined
     ? groups.flatMap(splitRepeats)
     : groups;

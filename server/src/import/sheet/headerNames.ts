@@ -3,7 +3,7 @@ import { fold } from '@congress/core/text/fold';
 
 /** Equal for headers that differ only in case, accents, punctuation or small words. */
 export const headerKey = (header: string) =>
-  fold(header)
+  fold(header.replace(/\bn ?[°º]/i, 'no '))
     .replace(/\(s\)|[*:/]in(nen)?\b/g, '')
     .replace(/\b(of|the|de|del|du|des|der|la|d|l)\b/g, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
@@ -47,7 +47,7 @@ const TITLE = words('title titre titel titulo intitule');
 const NAME = plural('name nom nombre');
 const ID = words('id guid uid uuid identifiant identificador kennung key');
 const NUMBER = words(
-  'code number no nr num n numero nummer codigo kurzel ref reference',
+  'code number no nr num numero nummer codigo kurzel ref reference',
 );
 const DATE = words('date datum fecha');
 const TIME = words('time heure zeit uhrzeit hora horaire horario');

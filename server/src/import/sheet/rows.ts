@@ -2,9 +2,9 @@ import type {
   ColumnField,
   ImportColumns,
 } from '@congress/core/contract/imports';
-import { nameKey } from '@congress/core/text/fold';
+
 import type { Place, Problems } from '../problems';
-import { oneLine, tidyText } from '../tidy';
+import { oneLine, tidyText, titleKey } from '../tidy';
 import type { Row } from './columns';
 import { readWhen } from './times';
 
@@ -66,7 +66,7 @@ export function dayHeading(cells: string[]) {
   return when?.dates.length === 1 && when.times.length === 0 ? text : undefined;
 }
 
-const same = (a = '', b = '') => a === b || nameKey(a) === nameKey(b);
+const same = (a = '', b = '') => a === b || titleKey(a) === titleKey(b);
 const isAnonymous = (cells: Cells) => IDENTITY.every(field => !cells[field]);
 const agrees = (cells: Cells, above: Cells, fields: readonly ColumnField[]) =>
   fields.every(field => !cells[field] || same(cells[field], above[field]));

@@ -121,7 +121,11 @@ export function slotReader(
     if (from.smallHour && !showsAfternoons) {
       return { fault: 'unclear_hour', value: cells[fields.start] };
     }
-    const zone = from.zone ?? end.zone ?? headerZone ?? timezone;
+    const zone =
+      from.zone ??
+      (end.dates[0] ? undefined : end.zone) ??
+      headerZone ??
+      timezone;
     if (
       within &&
       !startDay &&
