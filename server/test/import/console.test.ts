@@ -90,7 +90,7 @@ test("attendees and other congresses' organizers are refused", async () => {
 
 test('a reader that runs out of memory is a refusal', async () => {
   const before = await congress.row();
-  const path = saved(`{"schedule": [${'{"a":[]},'.repeat(3_000_000)}0]}`);
+  const path = saved(`{"conference": [${'{"a":[]},'.repeat(3_000_000)}0]}`);
   const outcome = await runInWorker(
     {
       settings: context.settings,
