@@ -65,6 +65,7 @@ const LESSER_PROBLEMS = [
   'uneven_list',
   'too_long',
   'date_from_above',
+  'own_session',
   'unread_repeats',
   'unread_sheet',
 ] as const;

@@ -39,6 +39,8 @@ const MESSAGES: Record<ProblemCode, (value?: string) => string> = {
   too_long: value => `The text "${value}" is too long, and was shortened.`,
   date_from_above: () =>
     'This row and others with an empty date took the date above them.',
+  own_session: value =>
+    `"${value}" names no session, so it became a session of its own.`,
   unread_repeats: value =>
     `Only the first occurrence was imported: the rule ${value} isn't a daily or weekly one with an end.`,
   unread_sheet: () =>

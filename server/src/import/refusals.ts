@@ -2,6 +2,7 @@ import { LIMITS } from '@congress/core/limits';
 import { Refusal } from '../refusal';
 import { oneLine, shorten } from './tidy';
 
+const LAST_SPREADSHEET_ROW = 2 ** 20;
 const MOST_CELLS = 20_000_000;
 
 export const megabytes = (bytes: number) => Math.round(bytes / 2 ** 20);
@@ -56,6 +57,13 @@ export function checkRowCount(count: number) {
   }
 }
 
+/** Empty rows don't count towards the limit, as far down as a spreadsheet goes. */
+export function checkRowNumber(number: number) {
+  if (number > LAST_SPREADSHEET_ROW) {
+    checkRowCount(number);
+  }
+}
+
 export const rowTooLarge = (row: number) =>
   new Refusal(
     'import_row_too_large',
@@ -66,7 +74,7 @@ export const rowTooLarge = (row: number) =>
 export const tooHeavy = () =>
   new Refusal(
     'import_too_heavy',
-    'Reading the file takes too much memory or time. Remove what is not programme, or save it as CSV.',
+    'Reading the file takes too much memory or time. Remove the rows and columns that are not programme.',
   );
 
 /** Empty cells count too, since the libraries hold them all. */

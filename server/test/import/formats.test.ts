@@ -10,7 +10,13 @@ const { create, read } = await importBench();
 const OWN_ZONE = { timezone: undefined };
 
 test('XML, JSON and iCalendar give the same session, in the zone that they name', async () => {
-  for (const content of [XML, JSON_SCHEDULE, ICS]) {
+  for (const content of [
+    XML,
+    XML.replace(/&lt;(\/?\w+)&gt;/g, '<$1>'),
+    JSON_SCHEDULE,
+    ICS,
+    ICS.replaceAll('\r\n', '  \r'),
+  ]) {
     const [{ title, startsAt, endsAt, room, speakers, abstract }] = (
       await read(content, OWN_ZONE)
     ).sessions as any;

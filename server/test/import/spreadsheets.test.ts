@@ -291,6 +291,92 @@ test('timed talks make one session, and a repeated title makes several', async (
   );
 });
 
+test('a talk with no session becomes one, and says so', async () => {
+  const { sessions, problems } = await read(
+    lines(
+      'Session,Title,When',
+      ',Opening,2025-04-13 09:00-09:30',
+      ',Lunch,2025-04-13 12:00-13:00',
+    ),
+  );
+  assert.deepEqual(
+    sessions.map(({ title, talks }) => [title, talks]),
+    [
+      ['Opening', []],
+      ['Lunch', []],
+    ],
+  );
+  assert.deepEqual(problems, ['row 2: own_session', 'row 3: own_session']);
+});
+
+test('layouts like those of calendars and submission systems', async () => {
+  const LAYOUTS = [
+    [
+      'Subject,Start Date,Start Time,End Date,End Time,Location,Presenter',
+      'Valves,04/13/2025,9:30 AM,04/13/2025,11:00 AM,Hall B,Eva Roth',
+    ],
+    [
+      'ID,Proposal title,Session type,Duration,Speaker names,Room,Start,End',
+      'X7,Valves,Talk,90,Eva Roth,Hall B,2025-04-13T07:30:00+00:00,2025-04-13T09:00:00+00:00',
+    ],
+    [
+      'Title,Room,Start (date),Start (time),End (date),End (time),Speakers',
+      'Valves,Hall B,2025-04-13,09:30:00,2025-04-13,11:00:00,Eva Roth',
+    ],
+    [
+      'Session Id,Title,Speakers,Room,Scheduled At,Scheduled Duration',
+      '81,Valves,Eva Roth,Hall B,13 Apr 2025 09:30 AM,90',
+    ],
+    [
+      'event_key,name,event_start,event_end,event_type,venue,speakers',
+      '5,Valves,4/13/2025 9:30,4/13/2025 11:00,Talk,Hall B,Eva Roth',
+    ],
+    [
+      'Day,Date,Time,Hall,Topic,First name,Last name',
+      'Sunday,13.04.2025,09.30-11.00,Hall B,Valves,Eva,Roth',
+    ],
+    [
+      'Tag,Uhrzeit,Saal,Thema,Referent 1,Referent 2',
+      '13.04.2025,9:30 bis 11 Uhr,Hall B,Valves,Eva Roth,',
+    ],
+    [
+      'Session,Session name,From,To,Room name,Faculty',
+      'S1,Valves,2025-04-13 09:30,11:00,Hall B,Eva Roth',
+    ],
+  ];
+  for (const layout of LAYOUTS) {
+    const { sessions, problems } = await read(lines(...layout));
+    assert.deepEqual(
+      [
+        layout[0],
+        problems,
+        sessions.map(each => [
+          each.title,
+          each.startsAt,
+          each.endsAt,
+          each.room,
+          each.speakers,
+          each.talks,
+        ]),
+      ],
+      [
+        layout[0],
+        [],
+        [
+          [
+            'Valves',
+            '2025-04-13T07:30:00.000Z',
+            '2025-04-13T09:00:00.000Z',
+            'Hall B',
+            ['Eva Roth'],
+            [],
+          ],
+        ],
+      ],
+    );
+  }
+});
+
 test('lists of people', () => {
   const LISTS = {
     'Ann Lee, Bo Chen and Eva Roth': 'Ann Lee|Bo Chen|Eva Roth',

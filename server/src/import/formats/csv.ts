@@ -9,6 +9,7 @@ import type { Reading } from '../records';
 import {
   checkCellCount,
   checkRowCount,
+  checkRowNumber,
   damaged,
   rowTooLarge,
 } from '../refusals';
@@ -83,6 +84,7 @@ async function readRows(
     on_record(cells, { records, empty_lines: emptyLines }) {
       number = records + emptyLines;
       lengthSinceRow = 0;
+      checkRowNumber(number);
       checkCellCount((cellCount += cells.length));
       if (cells.some(cell => cell.trim() !== '')) {
         checkRowCount(rows.push({ number, cells }) - ROWS_ABOVE_DATA);

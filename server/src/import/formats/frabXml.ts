@@ -15,6 +15,14 @@ const parser = new XMLParser({
   stopNodes: ['*.links', '*.attachments'],
 });
 
+const WITH_ELEMENTS = /<(abstract|description)>(?=[^<]*<[a-z])([^]*?)<\/\1>/g;
+
+/** Some files hold an abstract's HTML as elements. As CDATA it is read as text, in its order. */
+const withHtmlAsText = (xml: string) =>
+  xml.replace(WITH_ELEMENTS, (all, tag, html: string) =>
+    html.includes(']]>') ? all : `<${tag}><![CDATA[${html}]]></${tag}>`,
+  );
+
 export async function readFrabXml(bytes: Buffer, reading: Reading) {
   const xml = decode(bytes);
   const root = xml.search(/<schedule[\s>/]/);
@@ -40,7 +48,7 @@ export async function readFrabXml(bytes: Buffer, reading: Reading) {
     if (verdict !== true) {
       throw damaged('XML', `line ${verdict.err.line}: ${verdict.err.msg}`);
     }
-    return child(parser.parse(xml), 'schedule');
+    return child(parser.parse(withHtmlAsText(xml)), 'schedule');
   });
   const events = listOf(child(schedule, 'day')).flatMap(day =>
     [day, ...listOf(child(day, 'room'))].flatMap(room =>

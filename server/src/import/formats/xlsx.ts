@@ -7,6 +7,7 @@ import type { Reading } from '../records';
 import {
   checkCellCount,
   checkRowCount,
+  checkRowNumber,
   damaged,
   megabytes,
   parsing,
@@ -19,7 +20,7 @@ import { readSheets } from '../sheet/readSheets';
 const STEP_BYTES = 8 * 1024;
 const END_OF_ZIP = 'PK\x05\x06';
 const ROWS_ABOVE_DATA = 1000;
-const LAST_EXCEL_ROW = 2 ** 20;
+
 const ROW_OR_CELL = /<(?:[^\s<>:]*:)?(row|c)\s([^>]{0,1000})>/g;
 const ADDRESS = /(?:^|[\s"'])r\s*=\s*["']?([A-Z]*)([^"']*)/g;
 
@@ -37,13 +38,10 @@ function extentChecker() {
       );
     for (const [, tag, attributes = ''] of xml.matchAll(ROW_OR_CELL)) {
       for (const [, letters = '', row = ''] of attributes.matchAll(ADDRESS)) {
-        if (
-          !/^\d+$/.test(row) ||
-          Number(row) > LAST_EXCEL_ROW ||
-          letters.length > 3
-        ) {
+        if (!/^\d+$/.test(row) || letters.length > 3) {
           throw damaged('XLSX', `no cell has the address ${letters}${row}`);
         }
+        checkRowNumber(Number(row));
         // Empty cells that only carry a style close themselves.
         if (tag === 'c' && !attributes.endsWith('/')) {
           rows = Math.max(rows, Number(row));

@@ -25,6 +25,11 @@ const SHORTEST_BLOCK = 45 * MINUTE;
 /** Timed talks under one title are one session across a break up to this long. */
 const LONGEST_BREAK = 2 * HOUR;
 
+export const hasOwnTime = (
+  { slot }: ScheduledRow,
+  { startsAt, endsAt }: Group,
+) => slot.startsAt !== startsAt || slot.endsAt !== endsAt;
+
 function isBlock({ rows, startsAt, endsAt }: Group) {
   const talks = rows.filter(row => row.cells.talk).length;
   return talks === 0 || (talks > 1 && endsAt - startsAt >= SHORTEST_BLOCK);

@@ -9,7 +9,7 @@ import type { ProgrammeFile, Reading, SessionRecord } from '../records';
 import { checkRowCount, empty } from '../refusals';
 import { findHeader, missingField, type Row } from './columns';
 import { needsStartDate } from './dates';
-import { groupRows, type ScheduledRow } from './grouping';
+import { groupRows, hasOwnTime, type ScheduledRow } from './grouping';
 import {
   cellsOf,
   dayHeading,
@@ -89,7 +89,7 @@ function tableRows(
       }
     }
   }
-  fillSessions(result);
+  fillSessions(result, problems);
   fillDates(result, problems);
   return result.filter(
     ({ cells }) => !cells.status || !CALLED_OFF.test(fold(cells.status)),
@@ -156,7 +156,11 @@ function readTable(table: Table, timezone: string, reading: Reading) {
       );
     }
   }
-  return groupRows(scheduled).map(group => toRecord(group, slotOf, problems));
+  const groups = groupRows(scheduled);
+  const timesTalks =
+    Boolean(headerOf('talkStart')) ||
+    groups.some(group => group.rows.some(row => hasOwnTime(row, group)));
+  return groups.map(group => toRecord(group, { slotOf, timesTalks, problems }));
 }
 
 const sessionKey = ({ title, startsAt, room }: SessionRecord) =>

@@ -75,7 +75,7 @@ const inherit = (cells: Cells, above: Cells, fields: readonly ColumnField[]) =>
   fields.forEach(field => (cells[field] ||= above[field]));
 
 /** Gives a talk's row the session cells that were left blank after the session's first row. */
-export function fillSessions(rows: SheetRow[]) {
+export function fillSessions(rows: SheetRow[], problems: Problems) {
   const repeatsTitles = rows.some(
     ({ cells }, index) =>
       cells.talk &&
@@ -84,7 +84,7 @@ export function fillSessions(rows: SheetRow[]) {
       rows[index - 1]?.cells.talk,
   );
   let above: Cells = {};
-  for (const { cells } of rows) {
+  for (const { cells, place } of rows) {
     const anonymous = isAnonymous(cells);
     const sameTime = agrees(cells, above, ['start']);
     const continues =
@@ -103,16 +103,14 @@ export function fillSessions(rows: SheetRow[]) {
         'room',
         ...(sameTime ? TIMES : []),
       ]);
-    } else if (
-      anonymous &&
-      cells.talk &&
-      (cells.start || cells.talkStart) &&
-      !sameTime
-    ) {
-      // A break or a lecture that stands outside any session.
-      [cells.session, cells.talk] = [cells.talk, ''];
     }
     above = cells;
+    if (isAnonymous(cells) && cells.talk && (cells.start || cells.talkStart)) {
+      // A break or a lecture that stands outside any session.
+      problems.add(place, { fault: 'own_session', value: cells.talk });
+      [cells.session, cells.talk] = [cells.talk, ''];
+      above = {};
+    }
   }
 }
 

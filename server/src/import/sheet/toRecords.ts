@@ -3,7 +3,7 @@ import { SESSION_TYPES } from '@congress/core/programme/model';
 import type { Problems } from '../problems';
 import type { SessionRecord, TalkRecord } from '../records';
 import { joinTexts } from '../tidy';
-import type { Group, ScheduledRow } from './grouping';
+import { hasOwnTime, type Group, type ScheduledRow } from './grouping';
 import { readPeople, type PeopleCells } from './people';
 import type { Cells } from './rows';
 import type { slotReader } from './slots';
@@ -94,27 +94,29 @@ function talkRows(rows: ScheduledRow[]) {
   return talks;
 }
 
+interface Table {
+  slotOf: ReturnType<typeof slotReader>;
+  /** Whether the sheet gives talks times of their own. If not, it leaves their times as they are. */
+  timesTalks: boolean;
+  problems: Problems;
+}
+
 export function toRecord(
-  { rows, startsAt, endsAt }: Group,
-  slotOf: ReturnType<typeof slotReader>,
-  problems: Problems,
+  group: Group,
+  { slotOf, timesTalks, problems }: Table,
 ): SessionRecord {
+  const { rows, startsAt, endsAt } = group;
   const lead = rows[0] as ScheduledRow;
   const first = (field: ColumnField) =>
     orNull((rows.find(({ cells }) => cells[field]) ?? lead).cells[field]);
 
-  function timeOf({
-    cells,
-    slot,
-    place,
-  }: ScheduledRow): Pick<TalkRecord, 'startsAt' | 'endsAt'> {
+  function timeOf(row: ScheduledRow): Pick<TalkRecord, 'startsAt' | 'endsAt'> {
+    const { cells, slot, place } = row;
     if (!cells.talkStart) {
-      if (slot.startsAt !== startsAt || slot.endsAt !== endsAt) {
+      if (hasOwnTime(row, group)) {
         return { startsAt: slot.startsAt, endsAt: slot.endsAt };
       }
-      return cells.talkStart === undefined
-        ? {}
-        : { startsAt: null, endsAt: null };
+      return timesTalks ? { startsAt: null, endsAt: null } : {};
     }
     const own = slotOf(cells, 'talk', slot);
     if ('fault' in own || own.startsAt < startsAt || own.startsAt > endsAt) {
