@@ -3,7 +3,7 @@ import { HOUR } from '@congress/core/time/zone';
 import type { Feature } from '../http/feature';
 import { Refusal } from '../refusal';
 import { interrupted } from './refusals';
-import { refusedWith, runInWorker } from './runInWorker';
+import { refusedWith, runInChild } from './runInChild';
 import {
   dropOldUploads,
   programmePath,
@@ -49,7 +49,7 @@ export const importFeature: Feature = ({
             path: programmePath(context, params),
             options: { ...body, congress: params.congressId },
           };
-          outcome = await runInWorker(order, { stopping, onProgress });
+          outcome = await runInChild(order, { stopping, onProgress });
           await context.events.catchUp();
         }
       } finally {

@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { receiveFile } from '../files/uploads';
 import { found } from '../refusal';
 import { interrupted } from './refusals';
-import { LONGEST_RUN, refusedWith } from './runInWorker';
+import { LONGEST_RUN, refusedWith } from './runInChild';
 
 // An upload's state is a file beside it: every server process can read that, and an import that holds
 // SQLite's write lock can still report its progress.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ImportChoices } from '@congress/core/contract/imports';
 import { DAY } from '@congress/core/time/zone';
-import { runInWorker } from '../../src/import/runInWorker';
+import { runInChild } from '../../src/import/runInChild';
 import { dropOldUploads, readState } from '../../src/import/uploadedFiles';
 import { runCli } from '../support/cli';
 import { eventually } from '../support/client';
@@ -91,7 +91,7 @@ test("attendees and other congresses' organizers are refused", async () => {
 test('a reader that runs out of memory is a refusal', async () => {
   const before = await congress.row();
   const path = saved(`{"conference": [${'{"a":[]},'.repeat(3_000_000)}0]}`);
-  const outcome = await runInWorker(
+  const outcome = await runInChild(
     {
       settings: context.settings,
       clockSkew: 0,

@@ -26,7 +26,7 @@ export const refusedWith = ({
 });
 
 /** Answers the outcome. If the process dies, its transaction is rolled back and that is a refusal. */
-export async function runInWorker(
+export async function runInChild(
   order: ImportOrder,
   {
     stopping,
