@@ -83,14 +83,15 @@ async function runJob({ name, command, cwd = ROOT, env, outcomes }) {
   const output = [];
   child.stdout.on('data', chunk => output.push(chunk));
   child.stderr.on('data', chunk => output.push(chunk));
-  const [code] = await once(child, 'close');
+  const [code, signal] = await once(child, 'close');
 
   const results = outcomes(code === 0);
   if (
     (code !== 0 || results.length === 0) &&
     having('failed', results).length === 0
   ) {
-    results.push({ name: 'did not run to a clean end', status: 'failed' });
+    const reason = code === 0 ? 'ran no test' : `ended with ${code ?? signal}`;
+    results.push({ status: 'failed', reason });
   }
   const hasFailed = having('failed', results).length > 0;
   const seconds = Math.round((Date.now() - start) / 1000);
