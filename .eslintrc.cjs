@@ -69,6 +69,7 @@ module.exports = {
   parserOptions: { ecmaVersion: 2023, sourceType: 'module' },
   rules: { 'no-void': 'off' },
   overrides: [
+    { files: ['*.js'], parserOptions: { requireConfigFile: false } },
     {
       files: ['*/src/**/*.{ts,tsx}'],
       rules: {

@@ -16,10 +16,7 @@ export async function createAccounts(
     .addColumn('name', key, primary)
     .addColumn('value', 'bigint', required)
     .execute();
-  await db
-    .insertInto('counters')
-    .values({ name: 'events', value: 0 })
-    .execute();
+  await sql`insert into counters values ('events', 0)`.execute(db);
   await schema
     .createTable('quotas')
     .addColumn('key', key, primary)

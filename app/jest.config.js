@@ -1,0 +1,8 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@shopify|@reduxjs|lucide-react-native|react-redux|immer))',
+  ],
+};

@@ -1,0 +1,3 @@
+export function AgendaDownloads() {
+  return null;
+}

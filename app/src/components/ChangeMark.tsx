@@ -1,0 +1,3 @@
+export function ChangeMark(_props: { ids: string[] }) {
+  return null;
+}

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import type { Icon } from '../assets/icons';
+import { radius, spacing } from '../styles/spacing';
+import { makeStyles, useColors } from '../styles/theme';
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+/** `label` is shown, and spoken unless there is an `aria-label`. */
+export function Chip({
+  selected = false,
+  icon: Symbol,
+  ...props
+}: TouchableProps & { selected?: boolean; icon?: Icon }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const color = selected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={selected}
+      {...props}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {Symbol && <Symbol size={16} color={colors[color]} />}
+        <AppText size={14} weight="medium" color={color} numberOfLines={1}>
+          {props.label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 7,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../styles/spacing';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import type { ChoiceProps } from './Tabs';
+
+export function Choice<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & { label: string }) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <AppText size={14} weight="medium">
+        {label}
+      </AppText>
+      <View style={styles.options}>
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            testID={option.testID}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,3 @@
+export function ConnectivityWatcher() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LastSync() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationWatcher() {
+  return null;
+}

@@ -1,0 +1,67 @@
+import { transformAsync } from '@babel/core';
+import { defineConfig, type Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+const ENDINGS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+
+/** Without this Babel step, gestures and animations silently do nothing. */
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: /\.[jt]sx?$/,
+      code: /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      });
+      return result?.code;
+    },
+  },
+};
+
+export default defineConfig({
+  base: '/app/',
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: [...ENDINGS.map(ending => `.web${ending}`), ...ENDINGS],
+    dedupe: ['react', 'react-native-web'],
+  },
+  build: {
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+  },
+  plugins: [
+    worklets,
+    VitePWA({
+      registerType: 'prompt',
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'Conference Congress',
+        short_name: 'Congress',
+        display: 'standalone',
+        theme_color: '#008080',
+        background_color: '#F5F5F5',
+        icons: [192, 512].map(size => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+          purpose: 'any maskable',
+        })),
+      },
+      workbox: {
+        globPatterns: ['**/*.{html,js,mjs,css,woff2,png}'],
+        clientsClaim: true,
+        maximumFileSizeToCacheInBytes: 5_000_000,
+      },
+    }),
+  ],
+});
