@@ -1,0 +1,110 @@
+import { programmeDayOf } from '@congress/core/time/zone';
+import { readProfile } from '../accounts/users';
+import { editProgramme, publishProgramme } from '../bundle/publish';
+import { insertCongress, type CongressFields } from '../congresses/congresses';
+import { zoneOf } from '../congresses/zone';
+import type { Context } from '../context';
+import type { Db } from '../database/connection';
+import { isZone } from '../import/clock';
+import { findCongress } from '../import/importFile';
+import { Refusal } from '../refusal';
+import { issueTickets } from '../tickets/tickets';
+
+function checkZone({ timezone }: CongressFields) {
+  if (!isZone(timezone)) {
+    throw new Refusal(
+      'unknown_zone',
+      `"${timezone}" isn't a time zone. Give a name such as Europe/Vienna.`,
+      { timezone },
+    );
+  }
+}
+
+/** The congress's dates, widened to its first and last session. */
+async function coveringDates(
+  db: Db,
+  congressId: string,
+  congress: CongressFields,
+) {
+  const { first, last } = await db
+    .selectFrom('sessions')
+    .select(({ fn }) => [
+      fn.min<number | null>('startsAt').as('first'),
+      fn.max<number | null>('startsAt').as('last'),
+    ])
+    .where('congressId', '=', congressId)
+    .where('cancelled', '=', 0)
+    .executeTakeFirstOrThrow();
+  const zone = zoneOf(congress);
+  let { startDate, endDate } = congress;
+  for (const start of [first, last]) {
+    const day = start === null ? startDate : programmeDayOf(start, zone);
+    startDate = day < startDate ? day : startDate;
+    endDate = day > endDate ? day : endDate;
+  }
+  return { startDate, endDate };
+}
+
+export async function widenDates(db: Db, congressId: string) {
+  const dates = await coveringDates(
+    db,
+    congressId,
+    await findCongress(db, congressId),
+  );
+  await db
+    .updateTable('congresses')
+    .set(dates)
+    .where('id', '=', congressId)
+    .execute();
+}
+
+export async function createCongress(
+  context: Context,
+  userId: string,
+  fields: CongressFields,
+) {
+  const { email, canCreateCongress } = await readProfile(context, userId);
+  if (!canCreateCongress) {
+    throw new Refusal(
+      'forbidden',
+      'Only an address in ORGANIZER_EMAILS may create a congress.',
+    );
+  }
+  checkZone(fields);
+  return context.write(async transaction => {
+    const congressId = await insertCongress(transaction, fields);
+    await publishProgramme(transaction, congressId, 'all');
+    await issueTickets(transaction, {
+      congressId,
+      emails: [email],
+      role: 'organizer',
+      notify: false,
+    });
+    return { id: congressId };
+  });
+}
+
+export const updateCongress = (
+  context: Context,
+  congressId: string,
+  fields: CongressFields,
+) =>
+  editProgramme(context, congressId, async ({ db }) => {
+    checkZone(fields);
+    const needed = await coveringDates(db, congressId, fields);
+    if (
+      needed.startDate !== fields.startDate ||
+      needed.endDate !== fields.endDate
+    ) {
+      throw new Refusal(
+        'sessions_outside_dates',
+        `Sessions lie outside these dates. Use ${needed.startDate} to ${needed.endDate}, or move them first.`,
+        needed,
+      );
+    }
+    await db
+      .updateTable('congresses')
+      .set(fields)
+      .where('id', '=', congressId)
+      .execute();
+  });
