@@ -1,1 +1,12 @@
-export interface PasskeyTables {}
+export interface PasskeyTables {
+  passkeys: {
+    id: string;
+    userId: string;
+    /** Base64url, like `publicKey`. */
+    credentialId: string;
+    publicKey: string;
+    counter: number;
+    createdAt: number;
+    lastUsedAt: number | null;
+  };
+}
