@@ -31,3 +31,16 @@ export const email = z
 export const language = z.enum(LANGUAGES);
 export const role = z.enum(ROLES);
 export const congressParams = z.object({ congressId: id });
+
+/** A server's address as people type or paste it, reduced to its origin. */
+export const serverAddress = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^(https?:\/\/)?[a-z\d.-]+(:\d+)?(\/\S*)?$/, 'server')
+  .transform(typed =>
+    typed.replace(
+      /^(https?:\/\/)?([^/]+).*$/,
+      (_all, scheme = 'https://', host) => scheme + host,
+    ),
+  );

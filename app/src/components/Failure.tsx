@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../shared/utils/describeError';
+import { Banner } from './Banner';
+
+export function Failure({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  return error ? (
+    <Banner tone="danger" message={describeError(t, error)} />
+  ) : null;
+}

@@ -1,0 +1,22 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { WEB_APP_PATH } from '@congress/core/contract/paths';
+import type { RouteParams } from './names';
+
+export const linking: LinkingOptions<RouteParams> = {
+  prefixes: ['conferencecongress://'],
+  config: {
+    path: Platform.OS === 'web' ? WEB_APP_PATH.slice(1, -1) : undefined,
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      Session: 'session/:id',
+      Speaker: 'speaker/:id',
+      Viewer: {
+        path: 'viewer',
+        parse: { attachment: JSON.parse },
+        stringify: { attachment: JSON.stringify },
+      },
+    },
+  },
+};

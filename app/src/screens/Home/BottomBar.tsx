@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  CalendarIcon,
+  ChatIcon,
+  PeopleIcon,
+  StarIcon,
+} from '../../assets/icons';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import type { TabName } from '../../routes/names';
+import { spacing } from '../../styles/spacing';
+import { makeStyles, useColors } from '../../styles/theme';
+
+const TABS = [
+  ['programme', CalendarIcon],
+  ['agenda', StarIcon],
+  ['people', PeopleIcon],
+  ['chats', ChatIcon],
+] as const;
+
+export function BottomBar({
+  active,
+  onSelect,
+}: {
+  active: TabName;
+  onSelect(tab: TabName): void;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+      {TABS.map(([name, Symbol]) => (
+        <Touchable
+          key={name}
+          role="tab"
+          aria-selected={name === active}
+          testID={`tab-${name}`}
+          label={t(`tabs.${name}`)}
+          onPress={() => onSelect(name)}
+          style={styles.tab}
+        >
+          <Symbol
+            size={24}
+            color={name === active ? colors.accent : colors.secondary}
+          />
+          <AppText
+            size={12}
+            weight="medium"
+            numberOfLines={1}
+            color={name === active ? 'link' : 'secondary'}
+            style={styles.label}
+          >
+            {t(`tabs.${name}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  label: { maxWidth: '100%' },
+}));

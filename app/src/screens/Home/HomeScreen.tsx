@@ -1,0 +1,73 @@
+import { lazy, Suspense, useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TicketIcon } from '../../assets/icons';
+import { EmptyState } from '../../components/EmptyState';
+import { LastSync } from '../../components/LastSync';
+import { Loading } from '../../components/Loading';
+import { Screen } from '../../components/Screen';
+import { SyncBanner } from '../../components/SyncBanner';
+import type { ScreenProps, TabName } from '../../routes/names';
+import { selectCongress } from '../../shared/redux/congresses';
+import { useAppSelector } from '../../shared/redux/hooks';
+import ProgrammeTab from '../Programme/ProgrammeTab';
+import { BottomBar } from './BottomBar';
+import { HeaderMenu } from './HeaderMenu';
+
+const TABS: Record<TabName, ComponentType> = {
+  programme: ProgrammeTab,
+  agenda: lazy(() => import('../Agenda/AgendaTab')),
+  people: lazy(() => import('./PeopleTab')),
+  chats: lazy(() => import('../Chats/ChatsTab')),
+};
+
+export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const congress = useAppSelector(selectCongress);
+  const asked = route.params?.tab;
+  const tab = asked && asked in TABS ? asked : 'programme';
+  const [visited, setVisited] = useState([tab]);
+  if (!visited.includes(tab)) {
+    setVisited([...visited, tab]);
+  }
+  return (
+    <Screen
+      back={false}
+      title={congress?.name ?? ''}
+      subtitle={<LastSync />}
+      action={<HeaderMenu />}
+      footer={
+        <BottomBar
+          active={tab}
+          onSelect={name => navigation.setParams({ tab: name })}
+        />
+      }
+    >
+      {congress?.ticket.status === 'revoked' ? (
+        <EmptyState icon={TicketIcon} title={t('errors.ticket_revoked')} />
+      ) : (
+        <>
+          <SyncBanner />
+          {visited.map(name => {
+            const Tab = TABS[name];
+            return (
+              <View
+                key={name}
+                style={name === tab ? styles.shown : styles.hidden}
+              >
+                <Suspense fallback={<Loading />}>
+                  <Tab />
+                </Suspense>
+              </View>
+            );
+          })}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
+});

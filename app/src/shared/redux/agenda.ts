@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { buildAgenda, type AgendaCard } from '@congress/core/agenda/agenda';
+import { selectCongress, selectCongresses } from './congresses';
+import { selectProgrammeOf } from './programme';
+import { selectStarredIdsOf } from './stars';
+import type { RootState } from './store';
+
+const EMPTY: AgendaCard[] = [];
+
+const selectSpeakerIdsOf = (state: RootState, congressId: string) =>
+  selectCongresses(state).find(congress => congress.id === congressId)
+    ?.speakerIds;
+
+export const selectAgendaOf = createSelector(
+  [selectProgrammeOf, selectStarredIdsOf, selectSpeakerIdsOf],
+  (programme, starredIds, speakerIds) =>
+    programme ? buildAgenda({ programme, starredIds, speakerIds }) : EMPTY,
+);
+
+export const selectAgenda = (state: RootState) =>
+  selectAgendaOf(state, selectCongress(state)?.id ?? '');
