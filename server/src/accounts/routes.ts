@@ -1,4 +1,7 @@
+import { saveUpload } from '../files/uploads';
 import type { Feature } from '../http/feature';
+import { registerDevice } from './devices';
+import { replacePhoto } from './photo';
 import { readProfile, updateProfile } from './users';
 
 export const accountFeature: Feature = ({ context, route }) => {
@@ -9,4 +12,21 @@ export const accountFeature: Feature = ({ context, route }) => {
     );
     return readProfile(context, userId);
   });
+  route('setPhoto', async ({ userId, upload }) => {
+    const file = await saveUpload(context, upload, {
+      congressId: null,
+      accept: 'image',
+    });
+    await replacePhoto(context, userId, file.id);
+    return readProfile(context, userId);
+  });
+  route('removePhoto', async ({ userId }) => {
+    await replacePhoto(context, userId, null);
+    return readProfile(context, userId);
+  });
+  route('registerDevice', ({ userId, body }) =>
+    context.write(transaction =>
+      registerDevice(transaction, { ...body, userId }),
+    ),
+  );
 };

@@ -6,6 +6,12 @@ import type { Context, Transaction } from '../context';
 import { flag } from '../database/columns';
 import { found } from '../refusal';
 
+/** Folding can make a text longer, and PostgreSQL indexes at most 2,700 bytes. */
+const SEARCH_TEXT_LENGTH = 600;
+
+export const searchTextOf = (name: string, affiliation: string) =>
+  [...nameKey(`${name} ${affiliation}`)].slice(0, SEARCH_TEXT_LENGTH).join('');
+
 /** The id of the address's account, which is made if need be and claims the address's tickets. */
 export async function accountFor(
   { db, now, emit }: Transaction,
@@ -76,7 +82,7 @@ export async function updateProfile(
     .executeTakeFirstOrThrow();
   await db
     .updateTable('users')
-    .set({ searchText: nameKey(`${name} ${affiliation}`) })
+    .set({ searchText: searchTextOf(name, affiliation) })
     .where('id', '=', userId)
     .execute();
 }

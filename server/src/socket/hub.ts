@@ -14,6 +14,8 @@ import { Refusal } from '../refusal';
 export interface Client extends Bearer {
   socket: WebSocket;
   congressIds: string[];
+  /** Set while `congressIds` is being read again. */
+  readingAccess?: Promise<void>;
   heardAt: number;
 }
 
@@ -27,6 +29,8 @@ export type Hub = ReturnType<typeof createHub>;
 /** A client that reads this little of what we send is dropped; it catches up on reconnecting. */
 const MOST_BUFFERED_BYTES = 2 ** 20;
 const MOST_WAITING_FRAMES = 1000;
+
+const frameOf = (event: ServerEvent) => Buffer.from(JSON.stringify(event));
 
 function parseFrame(frame: string): unknown {
   try {
@@ -44,48 +48,65 @@ export function createHub(
 ) {
   const byUser = new Map<string, Set<Client>>();
   const handlers = new Map<string, Handler<ClientEvent['type']>>();
+  let probes = 0;
   const clients = () => [...byUser.values()].flatMap(devices => [...devices]);
+  const clientsOf = (userId: string) => byUser.get(userId) ?? [];
 
-  function send({ socket, expiresAt }: Client, frame: string) {
+  function send({ socket, expiresAt }: Client, frame: Buffer) {
     if (expiresAt <= context.now()) {
       socket.close(SOCKET_UNAUTHORIZED);
     } else if (socket.bufferedAmount > MOST_BUFFERED_BYTES) {
       socket.terminate();
     } else {
-      socket.send(frame);
+      socket.send(frame, { binary: false });
     }
   }
 
-  async function readAccess(client: Client) {
-    client.congressIds = [];
-    const memberships = await gate.membershipsOf(client.userId);
-    if (!memberships) {
-      client.socket.close(SOCKET_UNAUTHORIZED);
-      return;
+  function readAccess(client: Client) {
+    const reading = Promise.resolve(client.readingAccess)
+      .then(() => gate.membershipsOf(client.userId))
+      .then(memberships => {
+        client.congressIds = (memberships ?? [])
+          .filter(each => each.status !== 'revoked')
+          .map(each => each.congressId);
+        if (!memberships) {
+          client.socket.close(SOCKET_UNAUTHORIZED);
+        }
+      })
+      .catch(() => client.socket.terminate())
+      .finally(() => {
+        if (client.readingAccess === reading) {
+          client.readingAccess = undefined;
+        }
+      });
+    client.readingAccess = reading;
+    return reading;
+  }
+
+  /** An event about a congress waits until we know whether the client's ticket still holds. */
+  function deliver(client: Client, frame: Buffer, congressId?: string) {
+    if (congressId && client.readingAccess) {
+      void client.readingAccess.then(() => deliver(client, frame, congressId));
+    } else if (!congressId || client.congressIds.includes(congressId)) {
+      send(client, frame);
     }
-    client.congressIds = memberships
-      .filter(each => each.status !== 'revoked')
-      .map(each => each.congressId);
   }
 
   context.events.subscribe(({ audience, event }) => {
-    const frame = JSON.stringify(event);
     const receivers =
-      'userId' in audience
-        ? (byUser.get(audience.userId) ?? [])
-        : clients().filter(client =>
-            client.congressIds.includes(audience.congressId),
-          );
+      'userId' in audience ? clientsOf(audience.userId) : clients();
+    const { congressId } = { congressId: undefined, ...event, ...audience };
+    const frame = frameOf(event);
     for (const client of receivers) {
-      send(client, frame);
+      deliver(client, frame, congressId);
       if (event.type === 'access.changed') {
-        readAccess(client).catch(() => client.socket.terminate());
+        void readAccess(client);
       }
     }
   });
 
   async function handle(client: Client, frame: string) {
-    const reply = (event: ServerEvent) => send(client, JSON.stringify(event));
+    const reply = (event: ServerEvent) => send(client, frameOf(event));
     if (client.expiresAt <= context.now()) {
       client.socket.close(SOCKET_UNAUTHORIZED);
     }
@@ -143,12 +164,28 @@ export function createHub(
         byUser.delete(client.userId),
     );
     await readAccess(client);
-    send(client, JSON.stringify({ type: 'ready' } satisfies ServerEvent));
+    send(client, frameOf({ type: 'ready' }));
     return client;
   }
 
   return {
     clients,
+    /**
+     * Calls back if one of the user's sockets here has received all that was sent so far.
+     * An open socket alone proves nothing: a suspended phone's looks open for a minute.
+     */
+    whenReceived(userId: string, received: () => void) {
+      for (const { socket } of clientsOf(userId)) {
+        const probe = ++probes;
+        socket.on('pong', function onPong(answer) {
+          if (Number(String(answer)) >= probe) {
+            socket.off('pong', onPong);
+            received();
+          }
+        });
+        socket.setMaxListeners(0).ping(String(probe));
+      }
+    },
     on<Type extends ClientEvent['type']>(type: Type, handler: Handler<Type>) {
       handlers.set(type, handler as unknown as Handler<ClientEvent['type']>);
     },

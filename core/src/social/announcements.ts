@@ -1,0 +1,11 @@
+import { compareText } from '../collections';
+import type { Announcement } from '../contract/announcements';
+
+/** Pinned first, then the newest. */
+export const inReadingOrder = (announcements: readonly Announcement[]) =>
+  [...announcements].sort(
+    (a, b) =>
+      Number(b.pinned) - Number(a.pinned) ||
+      compareText(b.publishedAt, a.publishedAt) ||
+      compareText(a.id, b.id),
+  );

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerEvent } from '@congress/core/contract/events';
+import { SOCIAL_LIMITS } from '@congress/core/social/limits';
+import type { Transaction } from '../context';
+import type { Db } from '../database/connection';
+import { findContact, reach, readPerson, unreachable } from '../people/contact';
+import { messageOf, type Member } from './conversations';
+
+const PAGE = SOCIAL_LIMITS.messagesPerPage;
+
+type NewMessage = Extract<ServerEvent, { type: 'message.new' }>;
+
+export async function listMessages(
+  db: Db,
+  conversationId: string,
+  before = 2 ** 31 - 1,
+) {
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where('conversationId', '=', conversationId)
+    .where('seq', '<', before)
+    .orderBy('seq', 'desc')
+    .limit(PAGE + 1)
+    .execute();
+  return {
+    messages: rows.slice(0, PAGE).reverse().map(messageOf),
+    hasEarlier: rows.length > PAGE,
+  };
+}
+
+/** Stores a message once, however often it is sent, and answers the sender's event for it. */
+export async function storeMessage(
+  { db, now, emit }: Transaction,
+  { conversationId, congressId, userId, personId }: Member,
+  { clientId, body }: { clientId: string; body: string },
+): Promise<{ event: NewMessage; repeated: boolean }> {
+  if (!personId) {
+    throw unreachable();
+  }
+  const setLastSeq = (step: number) =>
+    db
+      .updateTable('conversations')
+      .set(row => ({ lastSeq: row('lastSeq', '+', step) }))
+      .where('id', '=', conversationId)
+      .returning('lastSeq')
+      .executeTakeFirstOrThrow();
+  // This locks the conversation, so a resend on a new socket sees the first try's outcome.
+  const { lastSeq: seq } = await setLastSeq(1);
+  const type = 'message.new';
+
+  const earlier = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where(where => where.and({ senderId: userId, conversationId, clientId }))
+    .executeTakeFirst();
+  if (earlier) {
+    await setLastSeq(-1);
+    const person = await readPerson(db, personId);
+    const message = messageOf(earlier);
+    return { event: { type, congressId, person, message }, repeated: true };
+  }
+
+  const pair = { congressId, userId, personId };
+  const person = await reach(db, pair, { ongoing: seq > 1 });
+  const row = {
+    id: randomUUID(),
+    conversationId,
+    seq,
+    senderId: userId,
+    clientId,
+    body,
+    sentAt: now,
+  };
+  await db.insertInto('messages').values(row).execute();
+  const event = { type, congressId, person, message: messageOf(row) } as const;
+  emit({ userId }, event);
+  emit(
+    { userId: personId },
+    { ...event, person: await readPerson(db, userId) },
+  );
+  return { event, repeated: false };
+}
+
+export async function markRead(
+  { db, emit }: Transaction,
+  { conversationId, congressId, userId, personId }: Member,
+  wanted = Infinity,
+) {
+  const { lastSeq } = await db
+    .selectFrom('conversations')
+    .select('lastSeq')
+    .where('id', '=', conversationId)
+    .executeTakeFirstOrThrow();
+  const upTo = Math.min(wanted, lastSeq);
+  const moved = await db
+    .updateTable('conversationMembers')
+    .set({ readUpTo: upTo })
+    .where(where => where.and({ conversationId, userId }))
+    .where('readUpTo', '<', upTo)
+    .executeTakeFirst();
+  if (moved.numUpdatedRows === 0n) {
+    return;
+  }
+  const event = {
+    type: 'message.read',
+    congressId,
+    conversationId,
+    readerId: userId,
+    upTo,
+  } as const;
+  emit({ userId }, event);
+  const contact =
+    personId && (await findContact(db, { congressId, userId, personId }));
+  if (contact && !contact.blocked) {
+    emit({ userId: personId }, event);
+  }
+}
