@@ -1,3 +1,89 @@
+import { beats, type Star } from '@congress/core/stars/merge';
+import { MINUTE, toIso } from '@congress/core/time/zone';
+import { flag } from '../database/columns';
 import type { Feature } from '../http/feature';
+import { found } from '../refusal';
 
-export const starFeature: Feature = () => {};
+/** A stamp further ahead comes from a wrong clock, and would outlast every honest change. */
+const MOST_AHEAD = 5 * MINUTE;
+
+const fromRow = (row: { starred: number; changedAt: number }): Star => ({
+  starred: row.starred === 1,
+  changedAt: row.changedAt,
+});
+
+const asJson = (id: string, { starred, changedAt }: Star) => ({
+  id,
+  starred,
+  changedAt: toIso(changedAt),
+});
+
+export const starFeature: Feature = ({ context, route, gate }) => {
+  async function congressOf(id: string) {
+    const lookIn = (table: 'sessions' | 'talks') =>
+      context.db
+        .selectFrom(table)
+        .select('congressId')
+        .where('id', '=', id)
+        .executeTakeFirst();
+    const entry = (await lookIn('sessions')) ?? (await lookIn('talks'));
+    return found(entry, 'session or talk').congressId;
+  }
+
+  async function change(
+    userId: string,
+    itemId: string,
+    starred: boolean,
+    stamp: string | undefined,
+  ) {
+    const congressId = await congressOf(itemId);
+    await gate.admit(userId, congressId);
+    return context.write(async ({ db, now, emit }) => {
+      const claimed = stamp ? Date.parse(stamp) : Infinity;
+      const key = { userId, congressId, itemId };
+      // An upsert that changes nothing, for the row's lock. A new row loses to any change.
+      const stored = fromRow(
+        await db
+          .insertInto('stars')
+          .values({ ...key, starred: 0, changedAt: Number.MIN_SAFE_INTEGER })
+          .onConflict(conflict =>
+            conflict
+              .columns(['userId', 'congressId', 'itemId'])
+              .doUpdateSet({ itemId }),
+          )
+          .returning(['starred', 'changedAt'])
+          .executeTakeFirstOrThrow(),
+      );
+      const changedAt =
+        claimed > now + MOST_AHEAD
+          ? Math.max(now, stored.changedAt + 1)
+          : claimed;
+      if (!beats({ starred, changedAt }, stored)) {
+        return asJson(itemId, stored);
+      }
+      await db
+        .updateTable('stars')
+        .set({ starred: flag(starred), changedAt })
+        .where(row => row.and(key))
+        .execute();
+      emit({ userId }, { type: 'stars.changed', congressId });
+      return asJson(itemId, { starred, changedAt });
+    });
+  }
+
+  route('putStar', ({ userId, params, query }) =>
+    change(userId, params.id, true, query.changedAt),
+  );
+  route('deleteStar', ({ userId, params, query }) =>
+    change(userId, params.id, false, query.changedAt),
+  );
+  route('listStars', async ({ userId, params }) => {
+    const rows = await context.db
+      .selectFrom('stars')
+      .select(['itemId', 'starred', 'changedAt'])
+      .where('userId', '=', userId)
+      .where('congressId', '=', params.congressId)
+      .execute();
+    return { stars: rows.map(row => asJson(row.itemId, fromRow(row))) };
+  });
+};

@@ -1,0 +1,54 @@
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import { SERVER_TIME_HEADER } from '@congress/core/contract/paths';
+import { SECOND } from '@congress/core/time/zone';
+import { Refused, Unreachable } from './errors';
+import type { ServerClock } from './serverClock';
+
+export interface TransportOptions {
+  serverUrl(): string;
+  clock: ServerClock;
+  onReachable(isReachable: boolean): void;
+  adapter?: AxiosAdapter;
+}
+
+export type Transport = ReturnType<typeof createTransport>;
+
+export function parseReply(text: string): unknown {
+  try {
+    return text ? JSON.parse(text) : undefined;
+  } catch {
+    throw new Unreachable('The reply was cut or malformed.');
+  }
+}
+
+/** Sends one request and answers the reply's text, or throws `Refused` or `Unreachable`. */
+export function createTransport(options: TransportOptions) {
+  const http = axios.create({
+    timeout: 10 * SECOND,
+    responseType: 'text',
+    transformRequest: [],
+    transformResponse: [],
+    validateStatus: null,
+    ...(options.adapter && { adapter: options.adapter }),
+  });
+
+  return async (request: AxiosRequestConfig) => {
+    const reply = await http
+      .request<string>({ baseURL: options.serverUrl(), ...request })
+      .catch(() => null);
+    const serverTime = Number(reply?.headers[SERVER_TIME_HEADER]);
+    if (!reply || !serverTime || reply.status >= 500) {
+      options.onReachable(false);
+      throw new Unreachable();
+    }
+    options.clock.learn(serverTime);
+    options.onReachable(true);
+    if (reply.status < 400) {
+      return reply.data;
+    }
+    const body = parseReply(reply.data) as Partial<Refused> | undefined;
+    throw body?.code
+      ? new Refused(body.code, reply.status, body.message, body.details)
+      : new Unreachable();
+  };
+}

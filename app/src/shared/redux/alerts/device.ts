@@ -1,0 +1,3 @@
+import type { AlertsServices } from '.';
+
+export const alertsDevice: AlertsServices = {};

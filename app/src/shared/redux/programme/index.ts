@@ -1,0 +1,6 @@
+export {
+  selectProgramme,
+  selectProgrammeOf,
+  selectTexts,
+  selectTextsOf,
+} from './slice';

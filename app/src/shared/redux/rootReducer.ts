@@ -1,0 +1,89 @@
+import {
+  combineReducers,
+  type Reducer,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import type { KeyValueStorage } from '../services/storage/types';
+import {
+  accountReducer,
+  preferencesReducer,
+  sessionReducer,
+} from './account/slices';
+import { alertsPersisted, alertsReducers } from './alerts';
+import { congressesReducer } from './congresses/slice';
+import { userCleared } from './events';
+import { outboxReducer } from './outbox';
+import { programmeReducer } from './programme/slice';
+import { socialPersisted, socialReducers } from './social';
+import { starsReducer } from './stars/slice';
+import { syncReducer } from './sync/slice';
+import { venuePersisted, venueReducers } from './venue';
+
+const reducers = {
+  session: sessionReducer,
+  preferences: preferencesReducer,
+  account: accountReducer,
+  congresses: congressesReducer,
+  programme: programmeReducer,
+  stars: starsReducer,
+  outbox: outboxReducer,
+  sync: syncReducer,
+  ...alertsReducers,
+  ...socialReducers,
+  ...venueReducers,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+
+const PERSISTED: string[] = [
+  'preferences',
+  'account',
+  'congresses',
+  ...alertsPersisted,
+  ...socialPersisted,
+  ...venuePersisted,
+];
+const OUTLIVE_THE_USER = ['session', 'preferences'];
+const STATE_VERSION = 1;
+
+/** After a failed read redux-persist would save the initial state over what is stored. */
+function guarded(storage: KeyValueStorage) {
+  const unread = new Set<string>();
+  return {
+    getItem: (key: string) =>
+      storage.getItem(key).catch(() => {
+        unread.add(key);
+        return null;
+      }),
+    setItem: async (key: string, value: string) =>
+      unread.has(key) ? undefined : storage.setItem(key, value),
+    removeItem: (key: string) => storage.removeMany([key]),
+  };
+}
+
+export function createRootReducer(
+  storage: KeyValueStorage,
+  writeFailHandler: () => void,
+) {
+  const config = {
+    storage: guarded(storage),
+    version: STATE_VERSION,
+    timeout: 0,
+    writeFailHandler,
+  };
+  const slices = Object.entries(reducers).map(([key, typed]) => {
+    const slice = typed as Reducer;
+    const reducer: Reducer = OUTLIVE_THE_USER.includes(key)
+      ? slice
+      : (state, action) =>
+          slice(userCleared.match(action) ? undefined : state, action);
+    return [
+      key,
+      PERSISTED.includes(key)
+        ? persistReducer({ ...config, key }, reducer)
+        : reducer,
+    ];
+  });
+  return combineReducers(Object.fromEntries(slices) as typeof reducers);
+}

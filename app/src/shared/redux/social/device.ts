@@ -1,0 +1,3 @@
+import type { SocialServices } from '.';
+
+export const socialDevice: SocialServices = {};

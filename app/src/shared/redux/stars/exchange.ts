@@ -1,0 +1,88 @@
+import {
+  isWaiting,
+  mend,
+  reconcile,
+  type DeviceStar,
+  type Star,
+} from '@congress/core/stars/merge';
+import { toIso } from '@congress/core/time/zone';
+import { isFinalRefusal } from '../../../network/errors';
+import type { AppThunk } from '../types';
+import { changeStars, loadStars } from './records';
+import type { StoredStar } from './slice';
+
+const fromJson = (star: { starred: boolean; changedAt: string }): Star => ({
+  starred: star.starred,
+  changedAt: Date.parse(star.changedAt),
+});
+
+const isSame = (a: DeviceStar | undefined, b: DeviceStar) =>
+  a?.status === b.status &&
+  a.changedAt === b.changedAt &&
+  a.starred === b.starred;
+
+/** Changes a record only if no tap has replaced it since it was read. */
+const replace = (star: StoredStar, next: DeviceStar) =>
+  changeStars(star.congressId, [star.id], own =>
+    isSame(own, star) ? next : own,
+  );
+
+const sendStar =
+  (star: StoredStar): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { api }) => {
+    const outcome = await api
+      .call(star.starred ? 'putStar' : 'deleteStar', {
+        params: { id: star.id },
+        query: { changedAt: toIso(star.changedAt) },
+      })
+      .then(
+        (stands): DeviceStar => ({ ...fromJson(stands), status: 'sent' }),
+        (error: unknown): DeviceStar => {
+          if (!isFinalRefusal(error)) {
+            throw error;
+          }
+          return { ...star, status: 'refused' };
+        },
+      );
+    await dispatch(replace(star, outcome));
+  };
+
+export const sendStars =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { api, serverClock, coalesce }) =>
+    coalesce('sendStars', async () => {
+      const waiting = (await dispatch(loadStars())).filter(isWaiting);
+      if (waiting.some(star => star.status === 'tapped')) {
+        await api.call('health');
+      }
+      const { serverTime } = serverClock.reading();
+      for (const read of waiting) {
+        const [star] =
+          read.status === 'tapped'
+            ? await dispatch(replace(read, mend(read, serverTime)))
+            : [read];
+        if (star?.status === 'stamped') {
+          await dispatch(sendStar(star));
+        }
+      }
+    });
+
+/** Takes the server's later records, and queues again those that the server lacks. */
+export const fetchStars =
+  (congressId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { api }) => {
+    const { stars } = await api.call('listStars', { params: { congressId } });
+    const remote = new Map(stars.map(star => [star.id, fromJson(star)]));
+    const { records } = getState().stars;
+    const ownIds = Object.keys(records).filter(
+      id => records[id]?.congressId === congressId,
+    );
+    const differing = [...new Set([...remote.keys(), ...ownIds])].filter(
+      id => reconcile(records[id], remote.get(id)) !== records[id],
+    );
+    await dispatch(
+      changeStars(congressId, differing, (own, id) =>
+        reconcile(own, remote.get(id)),
+      ),
+    );
+  };

@@ -1,0 +1,37 @@
+import { tap } from '@congress/core/stars/merge';
+import { selectOpenId } from '../congresses/slice';
+import { starTapped } from '../events';
+import { noteFailure, storageFailed } from '../sync/slice';
+import type { AppThunk } from '../types';
+import { sendStars } from './exchange';
+import { changeStars } from './records';
+import { tapSettled } from './slice';
+
+export { selectIsStarred, selectStarredIds, selectStarredIdsOf } from './slice';
+
+/** Shows at once, and answers whether it was saved. One that wasn't is taken back, with a message. */
+export const setStar =
+  (id: string, starred: boolean): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { serverClock }) => {
+    const congressId = selectOpenId(getState());
+    if (!congressId) {
+      return false;
+    }
+    dispatch(starTapped({ congressId, id, starred }));
+    const now = serverClock.now();
+    const { serverTime } = serverClock.reading();
+    try {
+      await dispatch(
+        changeStars(congressId, [id], own =>
+          tap(starred, own, now, serverTime),
+        ),
+      );
+    } catch {
+      dispatch(storageFailed());
+      return false;
+    } finally {
+      dispatch(tapSettled());
+    }
+    dispatch(sendStars()).catch(error => dispatch(noteFailure(error)));
+    return true;
+  };

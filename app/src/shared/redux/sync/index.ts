@@ -1,0 +1,7 @@
+export { reconnect, syncNow } from './run';
+export {
+  selectOffline,
+  selectRefusedStarCount,
+  selectSync,
+  selectWaitingCount,
+} from './slice';

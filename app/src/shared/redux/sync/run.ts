@@ -1,0 +1,80 @@
+import { Unreachable } from '../../../network/errors';
+import { syncProfile } from '../account/profile';
+import {
+  refreshCongresses,
+  selectIsAdmitted,
+  selectOpenId,
+} from '../congresses/slice';
+import { sendOutbox } from '../outbox';
+import { syncProgramme } from '../programme/download';
+import { storedCongressIds } from '../programme/load';
+import { fetchStars, sendStars } from '../stars/exchange';
+import type { AppThunk } from '../types';
+import { userStorage } from '../userStorage';
+import { noteFailure, syncEnded, syncStarted, syncSucceeded } from './slice';
+
+const runSteps =
+  (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+    const disk = userStorage(services);
+    const failures: unknown[] = [];
+    // One step's trouble, such as a full disk, doesn't hold up the others. No network ends them all.
+    const attempt = (step: AppThunk<Promise<unknown>>) =>
+      dispatch(step).catch((error: unknown) => {
+        if (error instanceof Unreachable || !disk.isCurrent()) {
+          throw error;
+        }
+        failures.push(error);
+      });
+
+    await dispatch(refreshCongresses());
+    await attempt(sendStars());
+    await attempt(syncProfile());
+    const ids = [
+      ...new Set([
+        selectOpenId(getState()),
+        ...(await storedCongressIds(disk)),
+      ]),
+    ].filter((id): id is string => selectIsAdmitted(getState(), id));
+    for (const id of ids) {
+      await attempt(fetchStars(id));
+      await attempt(syncProgramme(id));
+    }
+    await attempt(sendStars());
+    // Entries may need the socket, whose reconnection starts a sync of its own.
+    await dispatch(sendOutbox()).catch(() => {});
+    const steps = services.extensions.flatMap(each => each.syncSteps ?? []);
+    for (const id of ids) {
+      for (const step of steps) {
+        await attempt(step(id));
+      }
+    }
+    if (failures.length > 0) {
+      throw failures[0];
+    }
+    const at = services.serverClock.now();
+    await disk.write('lastSync', { at, clock: services.serverClock.reading() });
+    dispatch(syncSucceeded(at));
+  };
+
+/** Resolves when a sync that began after the call has ended. It never rejects: see `selectSync`. */
+export const syncNow =
+  (): AppThunk<Promise<void>> => (dispatch, _getState, services) =>
+    services.coalesce('sync', async () => {
+      const { isCurrent } = userStorage(services);
+      if (!isCurrent()) {
+        return;
+      }
+      dispatch(syncStarted());
+      await dispatch(runSteps()).catch(
+        error => isCurrent() && dispatch(noteFailure(error)),
+      );
+      dispatch(syncEnded());
+    });
+
+/** For when the network may be back: the Retry button, the foreground, a hint from the system. */
+export const reconnect =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { socket }) => {
+    socket.wake();
+    return dispatch(syncNow());
+  };

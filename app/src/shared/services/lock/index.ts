@@ -1,0 +1,3 @@
+import { createQueueLock } from './queueLock';
+
+export const lock = createQueueLock();

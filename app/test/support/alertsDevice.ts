@@ -1,0 +1,4 @@
+import type { AlertsServices } from '../../src/shared/redux/alerts';
+
+export const createAlertsDevice = (_now: () => number) =>
+  ({}) satisfies AlertsServices;
