@@ -20,3 +20,12 @@ export function found<Value>(
   }
   return value;
 }
+
+export function tooLarge(limit: number) {
+  const megabytes = Math.round(limit / 2 ** 20);
+  return new Refusal(
+    'too_large',
+    `The file is larger than the limit of ${megabytes} MB.`,
+    { megabytes },
+  );
+}

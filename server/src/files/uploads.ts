@@ -9,22 +9,13 @@ import { fileTypeFromFile } from 'file-type';
 import { imageSizeFromFile } from 'image-size/fromFile';
 import { LIMITS } from '@congress/core/limits';
 import type { Context } from '../context';
-import { Refusal } from '../refusal';
+import { Refusal, tooLarge } from '../refusal';
 
 export const UPLOADS_FOLDER = 'uploads';
 const IMAGE_TYPES = ['image/png', 'image/jpeg'];
 
 export const uploadPath = ({ settings }: Context, fileId: string) =>
   join(settings.dataDir, UPLOADS_FOLDER, fileId);
-
-function tooLarge(limit: number) {
-  const megabytes = Math.round(limit / 2 ** 20);
-  return new Refusal(
-    'too_large',
-    `The file is larger than the limit of ${megabytes} MB.`,
-    { megabytes },
-  );
-}
 
 /** Writes a stream to disk and answers its size, refusing as soon as it passes `limit`. */
 export async function receiveFile(

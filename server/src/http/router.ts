@@ -30,6 +30,7 @@ export type AddRoute = <Name extends RouteName>(
 declare module 'fastify' {
   interface FastifyRequest {
     userId: string;
+    membership: Membership | null;
   }
 }
 
@@ -52,7 +53,7 @@ const schemaOf = (
 
 export function createRouter(fastify: FastifyInstance, gate: Gate) {
   const unserved = new Set(Object.keys(routes));
-  fastify.decorateRequest('userId', '');
+  fastify.decorateRequest('userId', '').decorateRequest('membership', null);
   // An upload stays a stream, unread until its caller has been admitted.
   fastify.addContentTypeParser(
     'application/octet-stream',
@@ -71,22 +72,30 @@ export function createRouter(fastify: FastifyInstance, gate: Gate) {
     const definition: Route = routes[name];
     const { access } = definition;
     unserved.delete(name);
+    const admit = ({ userId }: FastifyRequest, congressId = '') =>
+      access === 'member' || access === 'organizer'
+        ? gate.admit(userId, congressId, access)
+        : null;
+    /** Runs before the body is read, so an outsider's is never parsed. */
+    async function guard(request: FastifyRequest) {
+      await identify(request);
+      const congressId = congressIdIn(request.params);
+      request.membership =
+        congressId === undefined ? null : await admit(request, congressId);
+    }
     fastify.route({
       method: definition.method,
       url: definition.path,
       schema: schemaOf(definition, name),
-      onRequest: access === 'public' ? [] : identify,
+      onRequest: access === 'public' ? [] : guard,
       async handler(request, reply) {
         const { params, query, body, userId } = request;
         // Only what the route declares counts, or a stray `?congressId=` could vouch for another congress.
         const congressId =
-          congressIdIn(params) ??
           congressIdIn(definition.query && query) ??
           congressIdIn(definition.body && body);
         const membership =
-          access === 'member' || access === 'organizer'
-            ? await gate.admit(userId, congressId ?? '', access)
-            : undefined;
+          request.membership ?? (await admit(request, congressId));
         if (definition.upload && body !== request.raw) {
           throw new Refusal(
             'invalid',

@@ -4,7 +4,8 @@ import { Refusal } from '../refusal';
 import { checkSessions } from './checkSessions';
 import { decode } from './decode';
 import type { ProgrammeFile, Reading } from './records';
-import { empty, tooLarge, wrongFormat } from './refusals';
+import { tooLarge } from '../refusal';
+import { empty, wrongFormat } from './refusals';
 
 type Reader = (bytes: Buffer, reading: Reading) => Promise<ProgrammeFile>;
 

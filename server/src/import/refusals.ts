@@ -7,13 +7,6 @@ const MOST_CELLS = 20_000_000;
 
 export const megabytes = (bytes: number) => Math.round(bytes / 2 ** 20);
 
-export const tooLarge = (limit: number) =>
-  new Refusal(
-    'too_large',
-    `The file is larger than the limit of ${megabytes(limit)} MB.`,
-    { megabytes: megabytes(limit) },
-  );
-
 export const empty = () =>
   new Refusal('import_empty', 'The file is empty: it holds no sessions.');
 

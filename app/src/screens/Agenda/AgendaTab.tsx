@@ -24,7 +24,7 @@ import { ConflictSheet } from './ConflictSheet';
 import { GapSheet } from './GapSheet';
 import { NowAndNext } from './NowAndNext';
 
-type Row = AgendaCard | Span;
+type Row = AgendaCard | (Span & { id?: undefined });
 
 export default function AgendaTab() {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ function Agenda({
   const day = byDay.has(chosenDay)
     ? chosenDay
     : (days.find(each => each >= today) ?? days[0] ?? '');
-  const rows = useMemo(() => {
+  const rows = useMemo<Row[]>(() => {
     const ofDay = byDay.get(day) ?? [];
     return [...ofDay, ...gapsBetween(ofDay)].sort(
       (a: Row, b: Row) => a.startsAt - b.startsAt,
@@ -69,7 +69,7 @@ function Agenda({
 
   const renderRow = ({ item }: { item: Row }) => (
     <View style={styles.row}>
-      {'id' in item ? (
+      {item.id !== undefined ? (
         <AgendaRow
           card={item}
           cards={cards}
@@ -110,8 +110,8 @@ function Agenda({
         key={day}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={row => ('id' in row ? row.id : String(row.startsAt))}
-        getItemType={row => ('id' in row ? 'card' : 'gap')}
+        keyExtractor={row => row.id ?? String(row.startsAt)}
+        getItemType={row => (row.id ? 'card' : 'gap')}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           day === today ? (
