@@ -10,7 +10,11 @@ import { NotificationWatcher } from './components/NotificationWatcher';
 import { i18n } from './language/i18n';
 import { queryClient } from './network/queryClient';
 import { RootStack } from './routes/RootStack';
-import { selectLanguage, selectReady } from './shared/redux/account';
+import {
+  selectLanguage,
+  selectReady,
+  selectSignedIn,
+} from './shared/redux/account';
 import { store } from './shared/redux/appStore';
 import { useAppSelector } from './shared/redux/hooks';
 import { darkColors, lightColors } from './styles/colors';
@@ -22,6 +26,12 @@ function Content() {
   useEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+  const isSignedIn = useAppSelector(selectSignedIn);
+  useEffect(() => {
+    if (!isSignedIn) {
+      queryClient.removeQueries();
+    }
+  }, [isSignedIn]);
   return isReady ? (
     <>
       <RootStack />

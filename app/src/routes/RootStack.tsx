@@ -7,7 +7,7 @@ import HomeScreen from '../screens/Home/HomeScreen';
 import { selectProfile, selectSignedIn } from '../shared/redux/account';
 import { selectCongress } from '../shared/redux/congresses';
 import { useAppSelector } from '../shared/redux/hooks';
-import type { RootState } from '../shared/redux/store';
+import type { RootState } from '../shared/redux/types';
 import { navigationHandle } from '../shared/services/navigation';
 import { useColors } from '../styles/theme';
 import { innerScreens } from './innerScreens';

@@ -3,7 +3,7 @@ import { buildAgenda, type AgendaCard } from '@congress/core/agenda/agenda';
 import { selectCongress, selectCongresses } from './congresses';
 import { selectProgrammeOf } from './programme';
 import { selectStarredIdsOf } from './stars';
-import type { RootState } from './store';
+import type { RootState } from './types';
 
 const EMPTY: AgendaCard[] = [];
 

@@ -2,10 +2,9 @@ import type { TFunction } from 'i18next';
 import ical, { ICalAlarmType } from 'ical-generator';
 import type { AgendaCard } from '@congress/core/agenda/agenda';
 import type { Programme } from '@congress/core/programme/programme';
-import { MINUTE, SECOND } from '@congress/core/time/zone';
+import { REMINDER_LEAD } from '@congress/core/reminders/reminders';
+import { SECOND } from '@congress/core/time/zone';
 import { cardPlace, cardTitle } from './cardWords';
-
-const REMINDER_LEAD = 15 * MINUTE;
 
 /** An iCalendar file. A card's id is its UID, so a calendar updates a moved session in place. */
 export const agendaCalendar = (
