@@ -125,6 +125,8 @@ export async function headlessDevice(
       return app.api;
     },
     sync: () => dispatch(syncNow()),
+    /** Waits for redux-persist's writes. */
+    flush: () => app.persistor.flush(),
     setClock(time: number | string) {
       skew = new Date(time).getTime() - server.context.now();
     },

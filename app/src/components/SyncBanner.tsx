@@ -1,3 +1,62 @@
+import { useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { reconnect, selectSync } from '../shared/redux/sync';
+import { installation } from '../shared/services/installation';
+import { Banner } from './Banner';
+
+/** An update of a few parts is over too soon to be worth moving the list for. */
+const FEWEST_PARTS_SHOWN = 5;
+
+/** The most pressing of: a failed sync, a long download, a new app version, no offline use. */
 export function SyncBanner() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { failure, progress, running } = useAppSelector(selectSync);
+  const isUpdateWaiting = useSyncExternalStore(
+    installation.onUpdateWaiting,
+    installation.isUpdateWaiting,
+  );
+  const [isNoticeClosed, setNoticeClosed] = useState(false);
+
+  if (progress && progress.downloaded >= FEWEST_PARTS_SHOWN) {
+    const percent = Math.floor((100 * progress.done) / progress.total);
+    return (
+      <Banner
+        testID="sync-progress"
+        message={t('sync.progress', { percent })}
+      />
+    );
+  }
+  if (failure) {
+    return (
+      <Banner
+        testID="sync-failure"
+        tone={failure === 'storage' ? 'danger' : 'info'}
+        message={t(`sync.${failure}`)}
+        action={{
+          label: t(running ? 'sync.trying' : 'common.retry'),
+          onPress: () => dispatch(reconnect()),
+        }}
+      />
+    );
+  }
+  if (isUpdateWaiting) {
+    return (
+      <Banner
+        testID="app-update"
+        message={t('sync.update')}
+        action={{ label: t('sync.reload'), onPress: installation.applyUpdate }}
+      />
+    );
+  }
+  return installation.worksOffline || isNoticeClosed ? null : (
+    <Banner
+      message={t('sync.needsHttps')}
+      action={{
+        label: t('common.close'),
+        onPress: () => setNoticeClosed(true),
+      }}
+    />
+  );
 }

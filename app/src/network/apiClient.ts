@@ -24,12 +24,16 @@ export type UploadSource = Blob | { uri: string };
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
+let routes: Api | undefined;
+
 // Loaded on first use, which keeps zod off the start-up path.
-const routeNamed = (name: RouteName) =>
-  import('@congress/core/contract/api').then(
-    ({ routes }) => routes[name],
+async function routeNamed(name: RouteName) {
+  routes ??= await import('@congress/core/contract/api').then(
+    contract => contract.routes,
     () => Promise.reject(new Unreachable()),
   );
+  return routes[name];
+}
 
 export function createApiClient(
   transport: Transport,

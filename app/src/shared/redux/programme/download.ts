@@ -37,7 +37,7 @@ const install =
   async (dispatch, getState, services) => {
     const disk = userStorage(services);
     const before = getState().programme[congressId];
-    let done = 0;
+    const progress = { done: 0, downloaded: 0, total: manifest.parts.length };
 
     async function download(info: PartInfo) {
       const text = await services.api.text('getPart', {
@@ -48,7 +48,7 @@ const install =
         throw new Unreachable('A part of the programme was cut or malformed.');
       }
       await disk.writeTexts([[partKey(congressId, info.hash), text]]);
-      dispatch(downloadProgressed({ done, total: manifest.parts.length }));
+      progress.downloaded++;
       return part;
     }
 
@@ -59,7 +59,6 @@ const install =
         const outcomes = await Promise.allSettled(
           batch.map(async info => {
             const part = await readPart(disk, congressId, info);
-            done++;
             return part ?? download(info);
           }),
         );
@@ -69,6 +68,8 @@ const install =
           }
           parts.push(outcome.value);
         }
+        progress.done += batch.length;
+        dispatch(downloadProgressed({ ...progress }));
       }
       return parts;
     }

@@ -6,7 +6,7 @@ import { StorageFailed } from '../userStorage';
 export interface SyncState {
   running: boolean;
   /** In parts, while a programme downloads. */
-  progress: { done: number; total: number } | null;
+  progress: { done: number; downloaded: number; total: number } | null;
   failure: 'unreachable' | 'storage' | null;
   offline: boolean;
   lastSyncAt: number | null;
