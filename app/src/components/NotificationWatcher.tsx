@@ -1,3 +1,61 @@
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { REMINDER_LEAD } from '@congress/core/reminders/reminders';
+import { updateReminders } from '../shared/redux/alerts/reminders';
+import {
+  openCongress,
+  selectCongress,
+  selectCongresses,
+} from '../shared/redux/congresses';
+import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { navigationHandle } from '../shared/services/navigation';
+import { notifications } from '../shared/services/notifications';
+import type { NoticeTarget } from '../shared/services/notifications/types';
+
+/** Navigates as soon as the navigator has the route, which on a cold start is not at once. */
+function navigateWhenAble({ route, params }: NoticeTarget, done: () => void) {
+  const stop = navigationHandle.addListener('state', attempt);
+  function attempt() {
+    if (
+      navigationHandle.isReady() &&
+      navigationHandle.getRootState()?.routeNames.includes(route)
+    ) {
+      stop();
+      done();
+      navigationHandle.dispatch(
+        CommonActions.navigate(route, params, { pop: route === 'Home' }),
+      );
+    }
+  }
+  attempt();
+  return stop;
+}
+
+/** Opens what a tapped notification is about, in its congress. */
 export function NotificationWatcher() {
+  const dispatch = useAppDispatch();
+  const [target, setTarget] = useState<NoticeTarget | null>(null);
+  const openId = useAppSelector(selectCongress)?.id;
+  const isMember = useAppSelector(state =>
+    selectCongresses(state).some(({ id }) => id === target?.congressId),
+  );
+  useEffect(() => notifications.onTap(setTarget), []);
+  // While the app stays open, later reminders take the place of those that pass.
+  useEffect(() => {
+    const timer = setInterval(() => dispatch(updateReminders()), REMINDER_LEAD);
+    return () => clearInterval(timer);
+  }, [dispatch]);
+  useEffect(() => {
+    if (!target) {
+      return;
+    }
+    if (!isMember) {
+      setTarget(null);
+    } else if (openId !== target.congressId) {
+      dispatch(openCongress(target.congressId));
+    } else {
+      return navigateWhenAble(target, () => setTarget(null));
+    }
+  }, [dispatch, target, isMember, openId]);
   return null;
 }

@@ -1,4 +1,9 @@
 import type { AlertsServices } from '../../src/shared/redux/alerts';
+import { memoryFiles } from './memoryFiles';
+import { memoryNotifications } from './memoryNotifications';
 
 export const createAlertsDevice = (_now: () => number) =>
-  ({}) satisfies AlertsServices;
+  ({
+    notifications: memoryNotifications(),
+    files: memoryFiles(),
+  }) satisfies AlertsServices;

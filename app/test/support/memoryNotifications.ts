@@ -27,7 +27,9 @@ export function memoryNotifications(answer: 'granted' | 'denied' = 'granted') {
     openSettings: async () => {},
     nameKinds: async () => {},
     async show(notice) {
-      system.shown.push(notice);
+      if (system.permission !== 'denied') {
+        system.shown.push(notice);
+      }
     },
     scheduled: async () =>
       [...system.pending].map(([id, notice]) => ({ id, notice })),

@@ -48,7 +48,11 @@ function itemsOf({ programme, cards }: CongressAgenda) {
         ? {
             ...shared,
             id,
-            kind: duty ? 'duty' : talk && timing === 'dropIn' ? 'poster' : 'entry',
+            kind: duty
+              ? 'duty'
+              : talk && timing === 'dropIn'
+                ? 'poster'
+                : 'entry',
             title: (talk ?? session).title,
             place: roomNameOf(programme, session),
             startsAt,
@@ -93,7 +97,9 @@ export function reconcile<Notice extends { id: string; at: Instant }>(
   now: Instant,
 ) {
   const wantedIds = new Set(wanted.map(notice => notice.id));
-  const heldAs = new Map(held.map(each => [each.id, JSON.stringify(each.notice)]));
+  const heldAs = new Map(
+    held.map(each => [each.id, JSON.stringify(each.notice)]),
+  );
   // An inexact alarm may be due and not have rung yet.
   const isRinging = (notice: Notice | null) =>
     notice && notice.at <= now && now < notice.at + REMINDER_LEAD;

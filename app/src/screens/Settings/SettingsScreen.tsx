@@ -1,3 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { LanguageChoice } from '../../components/LanguageChoice';
+import { confirm } from '../../components/confirm';
+import { DeleteAccountSection } from '../../components/DeleteAccountSection';
+import { PasskeysSection } from '../../components/PasskeysSection';
+import { Screen } from '../../components/Screen';
+import { signOut } from '../../shared/redux/account';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { selectWaitingCount } from '../../shared/redux/sync';
+import { NotificationSettings } from './NotificationSettings';
+import { ProfileSettings } from './ProfileSettings';
+import { StorageSettings } from './StorageSettings';
+
 export default function SettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const waiting = useAppSelector(selectWaitingCount);
+  async function leave() {
+    const confirmed = await confirm({
+      title: t('settings.signOut'),
+      message:
+        waiting > 0
+          ? t('settings.unsent', { count: waiting })
+          : t('settings.signOutHint'),
+      confirmLabel: t('settings.signOut'),
+      destructive: waiting > 0,
+    });
+    if (confirmed) {
+      await dispatch(signOut());
+    }
+  }
+  return (
+    <Screen title={t('settings.title')} scroll>
+      <Card>
+        <LanguageChoice />
+      </Card>
+      <NotificationSettings />
+      <ProfileSettings />
+      <StorageSettings />
+      <PasskeysSection />
+      <Button
+        kind="secondary"
+        testID="sign-out"
+        label={t('settings.signOut')}
+        onPress={leave}
+      />
+      <DeleteAccountSection />
+    </Screen>
+  );
 }

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { kindsOf, type Listing } from '@congress/core/changes/changes';
+import type { LoggedChange } from '@congress/core/changes/log';
+import type { Zone } from '@congress/core/programme/model';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Touchable } from '../../components/Touchable';
+import { timeAndPlace } from '../../shared/utils/timeAndPlace';
+import { useFormat } from '../../shared/utils/useFormat';
+import { spacing } from '../../styles/spacing';
+
+interface Props {
+  change: LoggedChange;
+  zone: Zone;
+}
+
+export function ChangeRow({ change, zone }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, before, after, seen } = change;
+  const listing = after ?? before;
+  if (!listing) {
+    return null;
+  }
+  const kinds = kindsOf(change);
+  const slot = (of: Listing) => timeAndPlace(of, zone, format);
+  const moved = kinds.includes('moved');
+  const current = moved
+    ? t('changes.now', { value: slot(listing) })
+    : slot(listing);
+  const former = kinds.flatMap(kind =>
+    before && after
+      ? t('changes.was', {
+          value: kind === 'moved' ? slot(before) : before.title,
+        })
+      : [],
+  );
+  const names = kinds.map(kind => t(`changes.kinds.${kind}`));
+  return (
+    <Touchable
+      testID="change-row"
+      label={[...names, listing.title, current, ...former].join(', ')}
+      style={styles.row}
+      onPress={() => navigation.navigate('Session', { id })}
+    >
+      <Card>
+        <View style={styles.pills}>
+          {names.map(name => (
+            <Pill key={name} label={name} tone={after ? 'tint' : 'danger'} />
+          ))}
+          {!seen && <Pill label={t('changes.new')} tone="plain" />}
+        </View>
+        <AppText weight="medium" style={!after && styles.cancelled}>
+          {listing.title}
+        </AppText>
+        <AppText size={14}>{current}</AppText>
+        {former.map(line => (
+          <AppText key={line} size={14} color="secondary">
+            {line}
+          </AppText>
+        ))}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cancelled: { textDecorationLine: 'line-through' },
+});
