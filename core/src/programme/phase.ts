@@ -1,5 +1,5 @@
-import { programmeDayOf } from '../time/zone';
-import type { Instant } from './model';
+import { HOUR, programmeDayOf } from '../time/zone';
+import type { Instant, Session } from './model';
 import type { Programme, Span } from './programme';
 
 export type Phase = 'upcoming' | 'running' | 'past';
@@ -18,3 +18,9 @@ export function openingDayOf(programme: Programme, now: Instant) {
   const today = programmeDayOf(now, programme.zone);
   return programme.days.find(day => day >= today) ?? programme.days[0] ?? null;
 }
+
+/** The first session on now or still to come. One that began hours ago, like an exhibition, doesn't hold the list back. */
+export const sessionToOpenAt = (sessions: readonly Session[], now: Instant) =>
+  sessions.find(
+    session => session.endsAt > now && session.startsAt > now - 2 * HOUR,
+  ) ?? sessions[sessions.length - 1];

@@ -1,0 +1,91 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ComponentProps } from 'react';
+import { View } from 'react-native';
+import type { Speaker } from '@congress/core/programme/model';
+import { spacing } from '../styles/spacing';
+import { makeStyles } from '../styles/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EntryRow } from './EntryRow';
+import { SpeakerRow } from './SpeakerRow';
+
+export type ListItem = { key: string } & (
+  | { kind: 'heading'; text: string }
+  | { kind: 'entry'; row: ComponentProps<typeof EntryRow> }
+  | { kind: 'speaker'; speaker: Speaker }
+  | { kind: 'action'; label: string; onPress(): void }
+);
+
+function Item({ item }: { item: ListItem }) {
+  const styles = useStyles();
+  if (item.kind === 'heading') {
+    return (
+      <AppText role="heading" size={14} weight="bold" style={styles.heading}>
+        {item.text}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.item}>
+      {item.kind === 'entry' && <EntryRow {...item.row} />}
+      {item.kind === 'speaker' && <SpeakerRow speaker={item.speaker} />}
+      {item.kind === 'action' && (
+        <Button kind="plain" label={item.label} onPress={item.onPress} />
+      )}
+    </View>
+  );
+}
+
+const renderItem = ({ item }: { item: ListItem }) => <Item item={item} />;
+const keyOf = (item: ListItem) => item.key;
+const kindOf = (item: ListItem) => item.kind;
+
+type Props = Partial<FlashListProps<ListItem>> & {
+  items: readonly ListItem[];
+  stickyHeadings?: boolean;
+  /** The list returns to its top when this text changes. */
+  topOn?: string;
+};
+
+/** A virtualised list of sessions, talks and people under headings. */
+export function EntryList({ items, stickyHeadings, topOn, ...props }: Props) {
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => {
+    if (topOn !== undefined) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [topOn]);
+  const sticky = useMemo(
+    () =>
+      stickyHeadings
+        ? items.flatMap((item, index) => (item.kind === 'heading' ? index : []))
+        : undefined,
+    [items, stickyHeadings],
+  );
+  return (
+    <FlashList
+      ref={list}
+      maintainVisibleContentPosition={{ disabled: topOn !== undefined }}
+      keyboardShouldPersistTaps="handled"
+      stickyHeaderIndices={sticky}
+      {...props}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+    />
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  heading: {
+    backgroundColor: colors.page,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StarIcon } from '../assets/icons';
+import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { selectIsStarred, setStar } from '../shared/redux/stars';
+import { useColors } from '../styles/theme';
+import { Touchable } from './Touchable';
+
+export function StarButton({ id, title }: { id: string; title: string }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const starred = useAppSelector(state => selectIsStarred(state, id));
+  return (
+    <Touchable
+      testID="star"
+      role="checkbox"
+      aria-checked={starred}
+      label={t('entry.star', { title })}
+      onPress={() => dispatch(setStar(id, !starred))}
+      style={styles.button}
+    >
+      <StarIcon
+        size={24}
+        color={starred ? colors.accent : colors.secondary}
+        fill={starred ? colors.accent : 'none'}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EntryHit, SearchResults } from '@congress/core/search/search';
+import { termsOf } from '@congress/core/search/words';
+import { EntryList, type ListItem } from '../../components/EntryList';
+
+const GROUPS = ['sessions', 'talks', 'people'] as const;
+type Group = (typeof GROUPS)[number];
+
+/** So that the next group is in reach. */
+const SHOWN_AT_FIRST = 5;
+
+/** The group with the best match comes first. */
+export function ResultList({
+  results,
+  query,
+}: {
+  results: SearchResults;
+  query: string;
+}) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState<Group[]>([]);
+  const items = useMemo(() => {
+    const terms = termsOf(query);
+    const entry = ({ session, talk }: EntryHit): ListItem => {
+      const { id } = talk ?? session;
+      const row = { id, terms, showDay: true, testID: 'programme-row' };
+      return { kind: 'entry', key: id, row };
+    };
+    const best = (group: Group) => results[group][0]?.score ?? 0;
+    const groups = GROUPS.filter(best).sort((a, b) => best(b) - best(a));
+    return groups.flatMap((group, position): ListItem[] => {
+      const n = results[group].length;
+      const isWhole = opened.includes(group) || position === groups.length - 1;
+      const shown = isWhole ? n : SHOWN_AT_FIRST;
+      const more: ListItem = {
+        kind: 'action',
+        key: `all-${group}`,
+        label: t('programme.showAll', { n }),
+        onPress: () => setOpened([...opened, group]),
+      };
+      return [
+        { kind: 'heading', key: group, text: t(`programme.${group}`, { n }) },
+        ...(group === 'people'
+          ? results.people.slice(0, shown).map(({ speaker }) => ({
+              kind: 'speaker' as const,
+              key: speaker.id,
+              speaker,
+            }))
+          : results[group].slice(0, shown).map(entry)),
+        ...(shown < n ? [more] : []),
+      ];
+    });
+  }, [results, query, opened, t]);
+  return <EntryList items={items} topOn={query} />;
+}
