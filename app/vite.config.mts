@@ -37,7 +37,11 @@ export default defineConfig({
   },
   build: {
     chunkSizeWarningLimit: 1500,
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      onwarn: (warning, warn) =>
+        warning.code !== 'MODULE_LEVEL_DIRECTIVE' && warn(warning),
+    },
   },
   plugins: [
     worklets,
