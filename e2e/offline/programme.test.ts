@@ -113,6 +113,24 @@ test('a full disk gives a message and keeps the old programme', async t => {
   assert.equal(firstStart(phone), START);
 });
 
+test('what a full disk refused is saved by the next sync', async t => {
+  const { phone, congressId } = await setUp(t);
+  const other = await seedCongress(server.context);
+  await server.ticket(other.congressId, `${congressId}@example.org`);
+  t.mock.method(console, 'error', () => {});
+  phone.faults.write = () => assert.fail('The disk is full.');
+  await phone.open(other.congressId);
+  await phone.flush();
+  delete phone.faults.write;
+  await phone.sync();
+  phone.goOffline();
+  await phone.restart();
+  assert.equal(
+    selectProgramme(phone.state())?.venue.congress.id,
+    other.congressId,
+  );
+});
+
 test('any part damaged on disk is fetched again, alone', async t => {
   const { phone, ids } = await setUp(t);
   for (const key of partKeys(phone)) {

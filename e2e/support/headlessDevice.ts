@@ -74,12 +74,18 @@ export async function headlessDevice(
         throw new Error('No network, or the app was killed.');
       }
     }
+    const storage = memoryStorage(disk, keys => {
+      check(true);
+      faults.write?.(keys);
+    });
     const launched = createAppStore({
       ...services,
-      storage: memoryStorage(disk, keys => {
-        check(true);
-        faults.write?.(keys);
-      }),
+      storage: {
+        ...storage,
+        // redux-persist's timers outlive a kill, and it would report each failure.
+        setItem: async (key, value) =>
+          isAlive ? storage.setItem(key, value) : undefined,
+      },
       secureStore: {
         ...secureStore,
         async write(saved) {

@@ -8,16 +8,10 @@ import { Banner } from './Banner';
 /** An update of a few parts is over too soon to be worth moving the list for. */
 const FEWEST_PARTS_SHOWN = 5;
 
-/** The most pressing of: a failed sync, a long download, a new app version, no offline use. */
-export function SyncBanner() {
+function DownloadBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { failure, progress, running } = useAppSelector(selectSync);
-  const isUpdateWaiting = useSyncExternalStore(
-    installation.onUpdateWaiting,
-    installation.isUpdateWaiting,
-  );
-  const [isNoticeClosed, setNoticeClosed] = useState(false);
 
   if (progress && progress.downloaded >= FEWEST_PARTS_SHOWN) {
     const percent = Math.floor((100 * progress.done) / progress.total);
@@ -41,6 +35,17 @@ export function SyncBanner() {
       />
     );
   }
+  return null;
+}
+
+function InstallationBanner() {
+  const { t } = useTranslation();
+  const isUpdateWaiting = useSyncExternalStore(
+    installation.onUpdateWaiting,
+    installation.isUpdateWaiting,
+  );
+  const [isNoticeClosed, setNoticeClosed] = useState(false);
+
   if (isUpdateWaiting) {
     return (
       <Banner
@@ -58,5 +63,14 @@ export function SyncBanner() {
         onPress: () => setNoticeClosed(true),
       }}
     />
+  );
+}
+
+export function SyncBanner() {
+  return (
+    <>
+      <DownloadBanner />
+      <InstallationBanner />
+    </>
   );
 }

@@ -28,10 +28,11 @@ let routes: Api | undefined;
 
 // Loaded on first use, which keeps zod off the start-up path.
 async function routeNamed(name: RouteName) {
-  routes ??= await import('@congress/core/contract/api').then(
-    contract => contract.routes,
-    () => Promise.reject(new Unreachable()),
-  );
+  try {
+    routes ??= (await import('@congress/core/contract/api')).routes;
+  } catch {
+    throw new Unreachable();
+  }
   return routes[name];
 }
 

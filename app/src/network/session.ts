@@ -38,6 +38,12 @@ export function createSession(options: SessionOptions) {
     access = null;
   }
 
+  function abandon(): never {
+    forget();
+    options.onEnded();
+    throw signedOut();
+  }
+
   async function renew() {
     const saved = await secureStore.read().catch(() => {
       throw new Unreachable('The keystore is locked.');
@@ -61,9 +67,7 @@ export function createSession(options: SessionOptions) {
         await secureStore.clear().catch(() => {});
       }
     }
-    forget();
-    options.onEnded();
-    throw signedOut();
+    return abandon();
   }
 
   return {
@@ -81,6 +85,18 @@ export function createSession(options: SessionOptions) {
         userId = id;
         access = tokens.accessToken;
       }),
+    /** Ends the session if the secure store no longer holds this user's sign-in. */
+    async confirm() {
+      const expected = userId;
+      const saved = await secureStore.read().catch(() => undefined);
+      if (
+        saved !== undefined &&
+        saved?.userId !== expected &&
+        userId === expected
+      ) {
+        abandon();
+      }
+    },
     /** Answers the refresh token, for revoking. */
     end: () =>
       lock('tokens', async () => {

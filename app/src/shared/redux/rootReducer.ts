@@ -4,7 +4,6 @@ import {
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
-import type { KeyValueStorage } from '../services/storage/types';
 import {
   accountReducer,
   preferencesReducer,
@@ -15,6 +14,7 @@ import { congressesReducer } from './congresses/slice';
 import { userCleared } from './events';
 import { outboxReducer } from './outbox';
 import { programmeReducer } from './programme/slice';
+import type { SliceStorage } from './sliceStorage';
 import { socialPersisted, socialReducers } from './social';
 import { starsReducer } from './stars/slice';
 import { syncReducer } from './sync/slice';
@@ -47,27 +47,12 @@ const PERSISTED: string[] = [
 const OUTLIVE_THE_USER = ['session', 'preferences'];
 const STATE_VERSION = 1;
 
-/** After a failed read redux-persist would save the initial state over what is stored. */
-function guarded(storage: KeyValueStorage) {
-  const unread = new Set<string>();
-  return {
-    getItem: (key: string) =>
-      storage.getItem(key).catch(() => {
-        unread.add(key);
-        return null;
-      }),
-    setItem: async (key: string, value: string) =>
-      unread.has(key) ? undefined : storage.setItem(key, value),
-    removeItem: (key: string) => storage.removeMany([key]),
-  };
-}
-
 export function createRootReducer(
-  storage: KeyValueStorage,
+  storage: SliceStorage,
   writeFailHandler: () => void,
 ) {
   const config = {
-    storage: guarded(storage),
+    storage,
     version: STATE_VERSION,
     timeout: 0,
     writeFailHandler,

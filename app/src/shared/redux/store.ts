@@ -10,6 +10,7 @@ import { alertsExtension } from './alerts';
 import { createCoalescer } from './coalesce';
 import { socketEventReceived } from './events';
 import { createRootReducer } from './rootReducer';
+import { createSliceStorage } from './sliceStorage';
 import { socialExtension } from './social';
 import { restore } from './startUp';
 import { listenForSync } from './sync/listeners';
@@ -21,7 +22,7 @@ function createServices(
   device: Device,
   dispatch: AppDispatch,
   getState: () => RootState,
-): Omit<Services, keyof Device> {
+): Omit<Services, keyof Device | 'sliceStorage'> {
   const serverUrl = () => selectServerUrl(getState());
   const clock = createServerClock(device.now);
   const transport = createTransport({
@@ -61,13 +62,14 @@ export type AppStore = ReturnType<typeof createAppStore>['store'];
 
 /** Builds the store and reads what the first screen needs. `goOnline` does the rest. */
 export function createAppStore(device: Device) {
+  const sliceStorage = createSliceStorage(device.storage);
   // The store and its services need each other, so these are completed below.
-  const services = { ...device } as Services;
+  const services = { ...device, sliceStorage } as Services;
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
     extra: services,
   });
   const store = configureStore({
-    reducer: createRootReducer(device.storage, (): void => {
+    reducer: createRootReducer(sliceStorage, (): void => {
       store.dispatch(storageFailed());
     }),
     middleware: defaults =>

@@ -16,6 +16,7 @@ import type { KeyValueStorage } from '../services/storage/types';
 import type { AlertsServices } from './alerts';
 import type { OutboxEntry } from './outbox';
 import type { RootState } from './rootReducer';
+import type { SliceStorage } from './sliceStorage';
 import type { SocialServices } from './social';
 
 export type { RootState };
@@ -38,6 +39,7 @@ export interface Services extends Device {
   socket: LiveSocket;
   session: Session;
   serverClock: ServerClock;
+  sliceStorage: SliceStorage;
   extensions: Extension[];
   /** Runs `work` alone. Calls that arrive meanwhile share one further run. */
   coalesce(name: string, work: () => Promise<void>): Promise<void>;

@@ -21,11 +21,14 @@ const clearUser =
 /** The user who was here before finds their data and queue; anyone else starts clean. */
 export const signIn =
   (tokens: Tokens): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { storage, session }) => {
+  async (dispatch, getState, { storage, session }) => {
     const userId = userIdOf(tokens);
     if ((await storage.getItem(OWNER_KEY)) !== userId) {
       await dispatch(clearUser());
       await storage.setItem(OWNER_KEY, userId).catch(failToStore);
+    } else if ((getState().account.profile?.id ?? userId) !== userId) {
+      // Another tab changed the user, and this one still has the last in memory.
+      dispatch(userCleared());
     }
     await session.begin(tokens);
     // The code is used up, so a failure here must not undo the sign-in. The first sync repeats both.

@@ -5,10 +5,11 @@ import {
   selectIsAdmitted,
   selectOpenId,
 } from '../congresses/slice';
-import { sendOutbox } from '../outbox';
+import { loadOutbox, sendOutbox } from '../outbox';
 import { syncProgramme } from '../programme/download';
 import { storedCongressIds } from '../programme/load';
 import { fetchStars, sendStars } from '../stars/exchange';
+import { loadStars } from '../stars/records';
 import type { AppThunk } from '../types';
 import { userStorage } from '../userStorage';
 import { noteFailure, syncEnded, syncStarted, syncSucceeded } from './slice';
@@ -25,6 +26,12 @@ const runSteps =
         }
         failures.push(error);
       });
+
+    // Another tab may have signed out, or changed the stars and the queue.
+    await services.session.confirm();
+    await attempt(loadStars());
+    await attempt(loadOutbox());
+    await attempt(() => services.sliceStorage.saveAgain());
 
     await dispatch(refreshCongresses());
     await attempt(sendStars());
