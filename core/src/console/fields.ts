@@ -5,7 +5,7 @@ import { PIN_KINDS, SESSION_TYPES } from '../programme/model';
 
 // The console's forms and its routes share these. An empty string stands for "none".
 
-const LINE_LENGTH = 2000;
+const LINE_LENGTH = 1000;
 const MOST_TICKETS = 10_000;
 
 export const name = requiredText(LIMITS.nameLength);

@@ -1,0 +1,93 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Image,
+  Pressable,
+  type GestureResponderEvent,
+  View,
+  StyleSheet,
+} from 'react-native';
+import type { FloorLevel, Pin } from '@congress/core/programme/model';
+import { Banner } from '../../../components/Banner';
+import { Loading } from '../../../components/Loading';
+import { congressFile } from '../../../shared/redux/alerts/files';
+import { useFile } from '../../../shared/utils/useFile';
+import { makeStyles } from '../../../styles/theme';
+import { useConsole } from './useConsole';
+
+type Point = Pick<Pin, 'x' | 'y'>;
+
+const DOT = 16;
+const withinPlan = (share: number) => Math.min(1, Math.max(0, share));
+const placed = ({ x, y }: Point) =>
+  ({ left: `${x * 100}%`, top: `${y * 100}%` }) as const;
+
+export function PinPlacer({
+  level,
+  others,
+  value,
+  onChange,
+}: {
+  level: FloorLevel;
+  others: Pin[];
+  value: Point;
+  onChange(point: Point): void;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const plan = useRef<View>(null);
+  const file = useFile(
+    congressFile(useConsole().params.congressId, level.fileId),
+  );
+  const place = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
+    plan.current?.measure((_x, _y, width, height, left, top) => {
+      // A press from the keyboard has no place.
+      if (pageX !== undefined) {
+        onChange({
+          x: withinPlan((pageX - left) / width),
+          y: withinPlan((pageY - top) / height),
+        });
+      }
+    });
+  if (!file.uri) {
+    return file.status === 'loading' ? (
+      <Loading />
+    ) : (
+      <Banner
+        tone="danger"
+        message={t('errors.unreachable')}
+        action={{ label: t('common.retry'), onPress: file.retry }}
+      />
+    );
+  }
+  return (
+    <Pressable
+      ref={plan}
+      role="button"
+      testID="plan"
+      aria-label={t('console.tapPlan')}
+      onPress={place}
+      style={{ aspectRatio: level.width / level.height }}
+    >
+      <Image source={{ uri: file.uri }} style={StyleSheet.absoluteFill} />
+      {others.map(pin => (
+        <View key={pin.id} style={[styles.dot, placed(pin)]} />
+      ))}
+      <View style={[styles.dot, styles.own, placed(value)]} />
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  dot: {
+    position: 'absolute',
+    width: DOT,
+    height: DOT,
+    margin: -DOT / 2,
+    borderRadius: DOT,
+    borderWidth: 2,
+    borderColor: colors.paper,
+    backgroundColor: colors.accent,
+  },
+  own: { backgroundColor: colors.danger, transform: [{ scale: 1.4 }] },
+}));
