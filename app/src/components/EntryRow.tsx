@@ -14,6 +14,7 @@ import {
 import { snippetFor } from '@congress/core/search/highlight';
 import type { Term } from '@congress/core/search/words';
 import { programmeDayOf } from '@congress/core/time/zone';
+import { selectAgenda } from '../shared/redux/agenda';
 import { useAppSelector } from '../shared/redux/hooks';
 import { selectProgramme, selectTexts } from '../shared/redux/programme';
 import { selectIsStarred, selectStarredIds } from '../shared/redux/stars';
@@ -72,6 +73,13 @@ function EntryCard({
       ? 0
       : starredTalksOf(programme, session, selectStarredIds(state)).length,
   );
+  const clashing = useAppSelector(
+    state =>
+      !talk &&
+      selectAgenda(state).some(
+        card => card.id === id && card.conflicts.some(one => one.certain),
+      ),
+  );
   const abstract = useAppSelector(state => terms && selectTexts(state)?.[id]);
 
   const { zone } = programme;
@@ -110,7 +118,15 @@ function EntryCard({
     <Card testID={testID} style={styles.card}>
       <Touchable
         label={joined(
-          [title, facts, names, status, remark, starred && t('entry.starred')],
+          [
+            title,
+            facts,
+            names,
+            status,
+            remark,
+            clashing && t('entry.clash'),
+            starred && t('entry.starred'),
+          ],
           ', ',
         )}
         onPress={() => open('Session', id)}
@@ -154,6 +170,7 @@ function EntryCard({
             {status && (
               <Pill label={status} tone={cancelled ? 'danger' : 'tint'} />
             )}
+            {clashing && <Pill tone="danger" label={t('entry.clash')} />}
             {remark && <Pill label={remark} />}
             {!talk && (
               <Pill

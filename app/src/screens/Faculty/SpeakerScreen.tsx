@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { appearancesOf } from '@congress/core/programme/faculty';
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryList, type ListItem } from '../../components/EntryList';
 import { Screen } from '../../components/Screen';
+import { SpeakerAvatar } from '../../components/SpeakerAvatar';
 import type { ScreenProps } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme, selectTexts } from '../../shared/redux/programme';
@@ -42,7 +42,7 @@ export default function SpeakerScreen({ route }: ScreenProps<'Speaker'>) {
         ListHeaderComponent={
           <Card style={styles.card}>
             <View style={styles.person}>
-              <Avatar name={speaker.name} size={72} />
+              <SpeakerAvatar speaker={speaker} size={72} />
               <AppText role="heading" size={20} weight="bold" center>
                 {speaker.name}
               </AppText>

@@ -148,6 +148,12 @@ export function DayGrid({ programme, sessions, now }: Props) {
               {grid.hours.map(hour => (
                 <View key={hour} style={[styles.line, { top: yOf(hour) }]} />
               ))}
+              {nowY >= 0 && nowY <= height && (
+                <View
+                  testID="now-line"
+                  style={[styles.line, styles.now, { top: nowY }]}
+                />
+              )}
               {grid.blocks.map(({ session, lane, startsAt, endsAt }) => {
                 const top = yOf(startsAt);
                 const bottom = yOf(endsAt);
@@ -170,12 +176,6 @@ export function DayGrid({ programme, sessions, now }: Props) {
                   )
                 );
               })}
-              {nowY >= 0 && nowY <= height && (
-                <View
-                  testID="now-line"
-                  style={[styles.line, styles.now, { top: nowY }]}
-                />
-              )}
             </View>
           </Animated.ScrollView>
         </View>

@@ -28,6 +28,9 @@ interface Props {
   onClose(): void;
 }
 
+/** A chip has one line, and the count must stay on it. */
+const shortened = (name: string) => name.replace(/^(.{30}).{2,}$/u, '$1…');
+
 export function FilterSheet({
   entries,
   filters,
@@ -76,7 +79,7 @@ export function FilterSheet({
                 {options.map(({ value, count, name }) => (
                   <Chip
                     key={value}
-                    label={`${count} · ${name}`}
+                    label={`${shortened(name)} (${count})`}
                     aria-label={`${name}, ${count}`}
                     selected={filters[facet].includes(value)}
                     onPress={() =>

@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import type { Page } from 'playwright-core';
+import { importFile } from '../server/src/import/importFile';
+import {
+  needsRealProgrammes,
+  realProgramme,
+} from '../server/test/support/programmes';
+import { goOffline, startApp } from './support/browser';
+import { row, star, starred } from './support/programme';
+
+let app: Awaited<ReturnType<typeof startApp>>;
+before(async () => {
+  app = await startApp();
+});
+after(() => app.close());
+
+async function enter(file: string, timezone?: string) {
+  const email = `${file}@example.org`;
+  const { congressId } = await importFile(
+    app.server.context,
+    realProgramme(file),
+    { timezone },
+  );
+  await app.server.member(congressId!, email);
+  return app.enter(email);
+}
+
+const find = (page: Page, query: string) =>
+  page.getByTestId('programme-search').fill(query);
+
+async function showsConflict(page: Page, titles: string[]) {
+  await page.getByTestId('tab-agenda').click();
+  for (const title of titles) {
+    await page
+      .getByTestId('agenda-row')
+      .filter({ hasText: title })
+      .filter({ hasText: /clash|conflict|overlap/i })
+      .first()
+      .waitFor();
+  }
+  assert.equal(await page.getByTestId('agenda-row').count(), 2);
+}
+
+/** Stars two sessions that overlap, one from its detail, and finds them again offline. */
+async function plan(page: Page, first: string, second: string) {
+  await find(page, first);
+  await star(row(page, first));
+  await find(page, second);
+  await row(page, second).getByRole('button').click();
+  await page.getByTestId('clashes').getByText(first).waitFor();
+  await star(page.getByTestId('session-summary'));
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await showsConflict(page, [first, second]);
+
+  await goOffline(page);
+  await page.reload();
+  await showsConflict(page, [first, second]);
+  assert.match(
+    await page.getByTestId('last-sync').first().innerText(),
+    /\d:\d\d/,
+  );
+  await page.getByTestId('tab-programme').click();
+  await find(page, second);
+  await starred(row(page, second)).waitFor();
+}
+
+test(
+  'a delegate plans ECCMID 2025, and keeps the plan offline',
+  needsRealProgrammes,
+  async () => {
+    const page = await enter('eccmid-2025.csv', 'Europe/Vienna');
+    await find(page, 'presterl');
+    await row(page, 'Screening for MDR GNR').waitFor();
+    await find(page, 'EW001');
+    await page.getByText('Sessions (1)').waitFor();
+    await row(page, 'Surgical site infections: principles')
+      .getByText('Educational Session')
+      .waitFor();
+    await plan(
+      page,
+      'Surgical site infections: principles and practice in the era of multidrug resistance',
+      'Demystifying pharmacokinetics',
+    );
+    await page.context().close();
+  },
+);
+
+test(
+  'a delegate plans FOSDEM 2026, and keeps the plan offline',
+  needsRealProgrammes,
+  async () => {
+    const page = await enter('fosdem-2026-final.xml');
+    await plan(page, 'Evolving Git for the next decade', 'KDE at 30');
+    await page.context().close();
+  },
+);
