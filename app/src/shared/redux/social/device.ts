@@ -1,3 +1,5 @@
 import type { SocialServices } from '.';
+import { calendar } from '../../services/calendar';
+import { push } from '../../services/push';
 
-export const socialDevice: SocialServices = {};
+export const socialDevice: SocialServices = { calendar, push };

@@ -1,0 +1,12 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** The person whose conversation the user is looking at, and whose messages need no notification. */
+const slice = createSlice({
+  name: 'chatOnScreen',
+  initialState: null as string | null,
+  reducers: {
+    chatShown: (_state, { payload }: PayloadAction<string | null>) => payload,
+  },
+});
+export const chatOnScreenReducer = slice.reducer;
+export const { chatShown } = slice.actions;

@@ -1,0 +1,15 @@
+export interface CalendarEvent {
+  title: string;
+  startsAt: number;
+  endsAt: number;
+  location: string;
+  note: string;
+}
+
+export interface Calendar {
+  /** Asks the user, unless they have answered before. */
+  askForAccess(): Promise<void>;
+  /** Answers the event's id, or null without access or a calendar to write to. */
+  add(event: CalendarEvent): Promise<string | null>;
+  remove(eventId: string): Promise<void>;
+}
