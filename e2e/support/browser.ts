@@ -90,7 +90,14 @@ export async function startApp({
 
 /** Waits until the app's files are stored, then cuts the network. */
 export async function goOffline(page: Page) {
-  await page.evaluate('navigator.serviceWorker.ready.then(() => {})');
+  await eventually(
+    () =>
+      page.evaluate(
+        "navigator.serviceWorker.controller?.state === 'activated'",
+      ),
+    'the service worker',
+    60_000,
+  );
   await page.context().setOffline(true);
 }
 

@@ -1,10 +1,16 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getPathFromState,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { WEB_APP_PATH } from '@congress/core/contract/paths';
 import type { RouteParams } from './names';
 
 export const linking: LinkingOptions<RouteParams> = {
   prefixes: ['conferencecongress://'],
+  // Without its final slash, Home's address lies outside the service worker's scope.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/app(?=\?|$)/, WEB_APP_PATH),
   config: {
     path: Platform.OS === 'web' ? WEB_APP_PATH.slice(1, -1) : undefined,
     initialRouteName: 'Home',

@@ -16,7 +16,7 @@ import { selectAgenda } from '../../shared/redux/agenda';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
 import { useFormat } from '../../shared/utils/useFormat';
-import { useNow } from '../../shared/utils/useNow';
+import { useMinute } from '../../shared/utils/useMinute';
 import { spacing } from '../../styles/spacing';
 import { AgendaActions } from './AgendaActions';
 import { AgendaRow } from './AgendaRow';
@@ -46,7 +46,7 @@ function Agenda({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useNow();
+  const now = useMinute();
   const [chosenDay, chooseDay] = useState('');
   const [conflict, setConflict] = useState<string[] | null>(null);
   const [gap, setGap] = useState<Span | null>(null);
