@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChangesIcon } from '../assets/icons';
 import { selectChanges } from '../shared/redux/alerts/changeLog';
 import { useAppSelector } from '../shared/redux/hooks';
@@ -15,14 +16,18 @@ export function ChangeMark({ ids }: { ids: string[] }) {
     ),
   );
   return changed ? (
-    <Chip
-      selected
-      role="button"
-      aria-checked={undefined}
-      testID="change-mark"
-      icon={ChangesIcon}
-      label={t('changes.mark')}
-      onPress={() => navigation.navigate('Changes')}
-    />
+    <View style={styles.mark}>
+      <Chip
+        selected
+        role="button"
+        aria-checked={undefined}
+        testID="change-mark"
+        icon={ChangesIcon}
+        label={t('changes.mark')}
+        onPress={() => navigation.navigate('Changes')}
+      />
+    </View>
   ) : null;
 }
+
+const styles = StyleSheet.create({ mark: { alignSelf: 'flex-start' } });

@@ -1,7 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { REMINDER_LEAD } from '@congress/core/reminders/reminders';
 import { updateReminders } from '../shared/redux/alerts/reminders';
+import { selectReminderState } from '../shared/redux/alerts/settings';
 import {
   openCongress,
   selectCongress,
@@ -11,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import { navigationHandle } from '../shared/services/navigation';
 import { notifications } from '../shared/services/notifications';
 import type { NoticeTarget } from '../shared/services/notifications/types';
+import { toast } from '../shared/services/toast';
 
 /** Navigates as soon as the navigator has the route, which on a cold start is not at once. */
 function navigateWhenAble({ route, params }: NoticeTarget, done: () => void) {
@@ -31,6 +34,22 @@ function navigateWhenAble({ route, params }: NoticeTarget, done: () => void) {
   return stop;
 }
 
+/** When notifications have just been allowed, says so if reminders can't be fully relied on. */
+function useReminderCaveat() {
+  const { t } = useTranslation();
+  const state = useAppSelector(selectReminderState);
+  const former = useRef(state);
+  useEffect(() => {
+    if (
+      (former.current === 'unasked' || former.current === 'denied') &&
+      (state === 'whileOpen' || state === 'inexact')
+    ) {
+      toast(t(`reminders.status.${state}`));
+    }
+    former.current = state;
+  }, [state, t]);
+}
+
 /** Opens what a tapped notification is about, in its congress. */
 export function NotificationWatcher() {
   const dispatch = useAppDispatch();
@@ -39,6 +58,7 @@ export function NotificationWatcher() {
   const isMember = useAppSelector(state =>
     selectCongresses(state).some(({ id }) => id === target?.congressId),
   );
+  useReminderCaveat();
   useEffect(() => notifications.onTap(setTarget), []);
   // While the app stays open, later reminders take the place of those that pass.
   useEffect(() => {

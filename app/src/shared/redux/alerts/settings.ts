@@ -61,14 +61,11 @@ export const selectSwitches = (state: RootState) =>
 export function selectReminderState(state: RootState) {
   const { status, failed } = state.reminders;
   const { switches, asked } = state.notificationSettings;
-  if (!switches.sessions && !switches.meetings) {
-    return 'off';
-  }
   if (failed || !status) {
     return failed ? 'failed' : null;
   }
   if (status.permission === 'granted') {
-    return status.timing;
+    return switches.sessions ? status.timing : 'off';
   }
   // A browser's "denied" is the user's own answer.
   return status.permission === 'denied' &&
