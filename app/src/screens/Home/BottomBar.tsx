@@ -8,8 +8,11 @@ import {
   StarIcon,
 } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { Touchable } from '../../components/Touchable';
 import type { TabName } from '../../routes/names';
+import { useAppSelector } from '../../shared/redux/hooks';
+import { selectBadges } from '../../shared/redux/social/badges';
 import { spacing } from '../../styles/spacing';
 import { makeStyles, useColors } from '../../styles/theme';
 
@@ -30,6 +33,7 @@ export function BottomBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const unread = useAppSelector(state => selectBadges(state).chats);
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
@@ -39,7 +43,11 @@ export function BottomBar({
           role="tab"
           aria-selected={name === active}
           testID={`tab-${name}`}
-          label={t(`tabs.${name}`)}
+          label={
+            name === 'chats' && unread > 0
+              ? `${t('tabs.chats')} (${unread})`
+              : t(`tabs.${name}`)
+          }
           onPress={() => onSelect(name)}
           style={styles.tab}
         >
@@ -56,6 +64,11 @@ export function BottomBar({
           >
             {t(`tabs.${name}`)}
           </AppText>
+          {name === 'chats' && (
+            <View style={styles.badge}>
+              <Badge count={unread} />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>
@@ -76,5 +89,6 @@ const useStyles = makeStyles(colors => ({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  badge: { position: 'absolute', top: spacing.xs, left: '55%' },
   label: { maxWidth: '100%' },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   AssistantIcon,
   ChangesIcon,
@@ -14,11 +15,13 @@ import {
   SwitchIcon,
   TicketIcon,
 } from '../../assets/icons';
+import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { selectCongress } from '../../shared/redux/congresses';
 import { useAppSelector } from '../../shared/redux/hooks';
+import { selectBadges } from '../../shared/redux/social/badges';
 
 const ENTRIES = [
   ['Changes', ChangesIcon],
@@ -39,6 +42,12 @@ export function HeaderMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ticket = useAppSelector(selectCongress)?.ticket;
+  const meetings = useAppSelector(state => selectBadges(state).meetings);
+  const info = useAppSelector(state => selectBadges(state).info);
+  const counts: Record<string, number> = {
+    Meetings: meetings,
+    InfoCenter: info,
+  };
   const [isOpen, setOpen] = useState(false);
   const entries = ENTRIES.filter(([route]) =>
     ticket?.status === 'revoked'
@@ -53,6 +62,9 @@ export function HeaderMenu() {
         label={t('menu.title')}
         onPress={() => setOpen(true)}
       />
+      <View style={styles.badge}>
+        <Badge count={meetings + info} />
+      </View>
       {isOpen && (
         <Sheet title={t('menu.title')} onClose={() => setOpen(false)}>
           {entries.map(([route, icon]) => (
@@ -60,6 +72,7 @@ export function HeaderMenu() {
               key={route}
               testID={`menu-${route}`}
               icon={icon}
+              right={<Badge count={counts[route] ?? 0} />}
               label={t(`menu.${route}`)}
               onPress={() => {
                 setOpen(false);
@@ -72,3 +85,7 @@ export function HeaderMenu() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+});

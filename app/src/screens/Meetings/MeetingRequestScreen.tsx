@@ -38,7 +38,7 @@ import { requestMeeting } from '../../shared/redux/social/meetingActions';
 import { toast } from '../../shared/services/toast';
 import { useDiscardGuard } from '../../shared/utils/useDiscardGuard';
 import { useFormat } from '../../shared/utils/useFormat';
-import { useNow } from '../../shared/utils/useNow';
+import { useMinute } from '../../shared/utils/useMinute';
 import { usePerson } from '../../shared/utils/usePeople';
 
 const STEP = 15 * MINUTE;
@@ -177,7 +177,7 @@ export default function MeetingRequestScreen({
   route,
 }: ScreenProps<'MeetingRequest'>) {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useMinute();
   const congress = useAppSelector(selectProgramme)?.venue.congress;
   const starts = congress ? openStarts(congress, now) : [];
   return (

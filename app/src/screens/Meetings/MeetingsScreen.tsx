@@ -11,7 +11,7 @@ import {
   selectMeetings,
   type TimedMeeting,
 } from '../../shared/redux/social/meetings';
-import { useNow } from '../../shared/utils/useNow';
+import { useMinute } from '../../shared/utils/useMinute';
 import { spacing } from '../../styles/spacing';
 import { MeetingCard } from './MeetingCard';
 
@@ -23,7 +23,7 @@ const listOf = ({ status, incoming }: TimedMeeting): List =>
 
 export default function MeetingsScreen() {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useMinute();
   const congressId = useAppSelector(selectOpenCongressId);
   const meetings = useAppSelector(state =>
     selectMeetings(state, congressId),

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { buildAgenda, type AgendaCard } from '@congress/core/agenda/agenda';
 import { selectCongress, selectCongresses } from './congresses';
 import { selectProgrammeOf } from './programme';
+import { selectAgendaMeetings } from './social/meetings';
 import { selectStarredIdsOf } from './stars';
 import type { RootState } from './types';
 
@@ -12,9 +13,16 @@ const selectSpeakerIdsOf = (state: RootState, congressId: string) =>
     ?.speakerIds;
 
 export const selectAgendaOf = createSelector(
-  [selectProgrammeOf, selectStarredIdsOf, selectSpeakerIdsOf],
-  (programme, starredIds, speakerIds) =>
-    programme ? buildAgenda({ programme, starredIds, speakerIds }) : EMPTY,
+  [
+    selectProgrammeOf,
+    selectStarredIdsOf,
+    selectSpeakerIdsOf,
+    selectAgendaMeetings,
+  ],
+  (programme, starredIds, speakerIds, meetings) =>
+    programme
+      ? buildAgenda({ programme, starredIds, speakerIds, meetings })
+      : EMPTY,
 );
 
 export const selectAgenda = (state: RootState) =>
