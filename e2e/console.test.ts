@@ -6,7 +6,7 @@ import { eventually } from '../server/test/support/client';
 import { seedCongress } from '../server/test/support/seedCongress';
 import { openFromMenu, startApp } from './support/browser';
 
-const app = await startApp();
+const app = await startApp({ env: { ORGANIZER_EMAILS: 'olga@example.org' } });
 after(app.close);
 const { server } = app;
 const { db } = server.context;
@@ -23,6 +23,7 @@ const attendee = await server.member(congressId, 'ann@example.org');
 const page = await app.enter(organizer.email);
 await openFromMenu(page, 'Console');
 
+const IMAGE = PNG.sync.write(new PNG({ width: 40, height: 20 }));
 const SHEET = `Session title,Date,Kick-off,End,Room
 Valves,2099-04-06,09:00,10:00,Hall A
 Stents,2099-04-06,10:30,11:30,Hall A`;
@@ -118,11 +119,7 @@ test('a pin is placed by tapping the plan', async () => {
   await shown('console-levels').click();
   await shown('add').click();
   await field('Name').fill('Ground floor');
-  await choose(
-    button(/^Choose the plan/),
-    'plan.png',
-    PNG.sync.write(new PNG({ width: 40, height: 20 })),
-  );
+  await choose(button(/^Choose the plan/), 'plan.png', IMAGE);
   await save();
   await button('Ground floor').click();
   await button('Add a pin').click();
@@ -155,6 +152,20 @@ test('a pasted list gets tickets, and one is revoked', async () => {
   await shown('back').click();
 });
 
+test('a talk is added to a session, and a file attached', async () => {
+  await shown('console-sessions').click();
+  await button(/^Stents/).click();
+  await button('Add a talk or poster').click();
+  await field('Poster board').fill('B7');
+  await field('Title').fill('Late results');
+  await shown('save').click();
+  await button('Late results').waitFor();
+  await choose(button('Attach a poster'), 'results.png', IMAGE);
+  await button('Remove results.png').waitFor();
+  await save();
+  await shown('back').click();
+});
+
 test('the QR codes are saved as a PDF', async () => {
   await shown('console-qrCodes').click();
   const [download] = await Promise.all([
@@ -165,4 +176,18 @@ test('the QR codes are saved as a PDF', async () => {
     await (await download.createReadStream()).toArray(),
   );
   assert.match(bytes.toString('latin1'), /^%PDF[^]*\/Count 2\b/);
+});
+
+test('a congress is created from the picker', async () => {
+  await shown('back').click();
+  await shown('console-qrCodes').waitFor();
+  await shown('back').click();
+  await openFromMenu(page, 'CongressPicker');
+  await shown('create-congress').click();
+  await field('Name').fill('Lung Days');
+  await field('First day').fill('2099-06-01');
+  await field('Last day').fill('2099-06-02');
+  await field("The venue's time zone").fill('Europe/Madrid');
+  await shown('save').click();
+  await shown('congress-row').filter({ hasText: 'Lung Days' }).waitFor();
 });

@@ -134,6 +134,21 @@ test('a room or a speaker in two sessions at once is found, posters aside', asyn
   assert.deepEqual(await names(), ['Łódź']);
 });
 
+test("a talk's time stays within its session, and an edit doesn't miss the session's move", async () => {
+  const { ids, call } = await setUp();
+  const read = () => call('getTalkFields', 'Dosing');
+  const save = (body: object) => call('saveTalk', '', { body });
+  await save({ ...(await read()), start: '09:15' });
+  const talk = await read();
+  await assert.rejects(save({ ...talk, sessionId: ids.Valves }), {
+    code: 'talk_outside_session',
+  });
+  const session = await call('getSessionFields', talk.sessionId);
+  await call('saveSession', '', { body: { ...session, start: '08:30' } });
+  await assert.rejects(save(talk), { code: 'edit_conflict' });
+  assert.equal((await read()).start, '08:45');
+});
+
 test('what is in use names its uses, and can go once they are cancelled', async () => {
   const { call, published } = await setUp();
   await assert.rejects(call('deleteRoom', 'Łódź'), {

@@ -74,6 +74,8 @@ export const talkFields = z
   .object({
     ...entry,
     sessionId: id,
+    /** Its session's start when it was read. The talk's times are stale once that has moved. */
+    sessionStart: z.number().optional(),
     number: label,
     board: label,
     start: orEmpty(clock, 'clockTime'),

@@ -247,6 +247,7 @@ export const consoleRoutes = {
 export const consoleRefusals = {
   unknown_zone: 400,
   end_before_start: 400,
+  talk_outside_session: 400,
   no_sessions: 404,
   edit_conflict: 409,
   in_use: 409,

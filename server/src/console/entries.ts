@@ -30,6 +30,12 @@ const instantOf = (date: string, time: string, zone: Zone, was?: number) =>
     ? was
     : instantAt(date, Date.parse(`1970-01-01T${time}Z`), zone);
 
+const editConflict = () =>
+  new Refusal(
+    'edit_conflict',
+    'Someone else changed this since you read it, so nothing was saved.',
+  );
+
 function checkOrder(start: number | null, end: number | null) {
   if (start !== null && end !== null && end < start) {
     throw new Refusal('end_before_start', 'The end is before the start.');
@@ -50,10 +56,7 @@ async function entryColumns(
   old: { revision: number } | null,
 ) {
   if (old && old.revision !== fields.revision) {
-    throw new Refusal(
-      'edit_conflict',
-      'Someone else changed this since you read it, so nothing was saved.',
-    );
+    throw editConflict();
   }
   return {
     title: fields.title,
@@ -121,15 +124,13 @@ export const saveSession = (
     await (
       old
         ? db.updateTable('sessions').set(columns).where('id', '=', id)
-        : db
-            .insertInto('sessions')
-            .values({
-              ...columns,
-              id,
-              congressId,
-              qrCode: newQrCode(),
-              cancelled: 0,
-            })
+        : db.insertInto('sessions').values({
+            ...columns,
+            id,
+            congressId,
+            qrCode: newQrCode(),
+            cancelled: 0,
+          })
     ).execute();
     await widenDates(db, congressId);
     touched.sessions.push(id);
@@ -147,6 +148,7 @@ export async function readTalkFields(db: Db, item: Item): Promise<TalkFields> {
     revision: row.revision,
     title: row.title,
     sessionId: row.sessionId,
+    sessionStart: session.startsAt,
     number: row.number ?? '',
     board: row.board ?? '',
     abstract: row.abstract ?? '',
@@ -194,12 +196,19 @@ export const saveTalk = (
 ) =>
   editProgramme(context, congressId, async ({ db }, touched) => {
     const { id, old } = await targetOf(db, 'talks', congressId, fields.id);
-    const { id: sessionId, startsAt } = await rowOf(db, 'sessions', {
+    const {
+      id: sessionId,
+      startsAt,
+      endsAt,
+    } = await rowOf(db, 'sessions', {
       congressId,
       id: fields.sessionId,
     });
     const zone = await zoneOfCongress(db, congressId);
     const inPlace = old?.sessionId === sessionId ? old : null;
+    if (inPlace && (fields.sessionStart ?? startsAt) !== startsAt) {
+      throw editConflict();
+    }
     const columns = {
       ...(await entryColumns(db, congressId, fields, old)),
       sessionId,
@@ -209,7 +218,20 @@ export const saveTalk = (
       startOffset: offsetOf(fields.start, startsAt, zone, inPlace?.startOffset),
       endOffset: offsetOf(fields.end, startsAt, zone, inPlace?.endOffset),
     };
-    checkOrder(columns.startOffset, columns.endOffset);
+    const { startOffset, endOffset } = columns;
+    checkOrder(startOffset, endOffset);
+    if (
+      startOffset !== null &&
+      startOffset !== inPlace?.startOffset &&
+      (startOffset < 0 || startsAt + startOffset > endsAt)
+    ) {
+      const span = `${clockTime(startsAt, zone)}–${clockTime(endsAt, zone)}`;
+      throw new Refusal(
+        'talk_outside_session',
+        `The talk must start during its session, ${span}.`,
+        { span },
+      );
+    }
     await (
       old
         ? db.updateTable('talks').set(columns).where('id', '=', id)
