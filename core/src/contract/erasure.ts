@@ -1,5 +1,13 @@
-import type { Refusals, Routes } from './route';
+import type { Routes } from './route';
 
-export const erasureRoutes = {} as const satisfies Routes;
+export const erasureRoutes = {
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    access: 'user',
+    summary:
+      "Deletes the account and all that it holds. A congress's last organizer is refused.",
+  },
+} as const satisfies Routes;
 
-export const erasureRefusals = {} as const satisfies Refusals;
+export const erasureRefusals = {};

@@ -1,3 +1,6 @@
 import type { Feature } from '../http/feature';
+import { deleteAccount } from './deleteAccount';
 
-export const erasureFeature: Feature = () => {};
+export const erasureFeature: Feature = ({ context, route }) => {
+  route('deleteAccount', ({ userId }) => deleteAccount(context, userId));
+};

@@ -1,0 +1,40 @@
+import { knowledgeOf } from '@congress/core/assistant/knowledge';
+import { indexProgramme } from '@congress/core/programme/programme';
+import {
+  readSessions,
+  readSpeakers,
+  readTalks,
+  readTexts,
+  readVenue,
+} from '../bundle/readContent';
+import { cached } from '../cached';
+import type { Db } from '../database/connection';
+
+export async function readKnowledge(db: Db, congressId: string) {
+  const programme = indexProgramme({
+    venue: await readVenue(db, congressId),
+    sessions: await readSessions(db, congressId),
+    talks: await readTalks(db, congressId),
+    speakers: await readSpeakers(db, congressId),
+  });
+  const texts = await readTexts(db, congressId);
+  return knowledgeOf(
+    programme,
+    Object.fromEntries(texts.map(({ id, text }) => [id, text])),
+  );
+}
+
+/** Reads a programme once for each of its versions. */
+export function knowledgeCache(db: Db) {
+  const versions = cached(key => readKnowledge(db, key.split(' ')[0]!), {
+    max: 4,
+  });
+  return async (congressId: string) => {
+    const { programmeVersion } = await db
+      .selectFrom('congresses')
+      .select('programmeVersion')
+      .where('id', '=', congressId)
+      .executeTakeFirstOrThrow();
+    return versions.get(`${congressId} ${programmeVersion}`);
+  };
+}
