@@ -1,3 +1,138 @@
-export default function FloorplanScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import type { Pin } from '@congress/core/programme/model';
+import { wordsOf } from '@congress/core/search/words';
+import { MapIcon } from '../../assets/icons';
+import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { StoredFile } from '../../components/StoredFile';
+import { ZoomView } from '../../components/ZoomView';
+import type { ScreenProps } from '../../routes/names';
+import { useAppSelector } from '../../shared/redux/hooks';
+import { selectProgramme } from '../../shared/redux/programme';
+import { spacing } from '../../styles/spacing';
+import { PIN_ICONS, PinMarker } from './PinMarker';
+
+function matches({ label }: Pin, query: string) {
+  const words = wordsOf(label);
+  return wordsOf(query).every(typed =>
+    words.some(word => word.startsWith(typed)),
+  );
 }
+
+export default function FloorplanScreen({
+  route: { params },
+}: ScreenProps<'Floorplan'>) {
+  const { t } = useTranslation();
+  const { levels = [], pins = [] } =
+    useAppSelector(selectProgramme)?.venue ?? {};
+  const [choice, setChoice] = useState<{
+    roomId?: string;
+    pinId?: string;
+    levelId?: string;
+  }>(params ?? {});
+  const [query, setQuery] = useState('');
+  const selected = pins.find(
+    pin => pin.id === choice.pinId || pin.roomId === choice.roomId,
+  );
+  const levelOf = (id?: string) => levels.find(each => each.id === id);
+  const level = levelOf(selected?.levelId ?? choice.levelId) ?? levels[0];
+
+  function select(pin: Pin) {
+    Keyboard.dismiss();
+    setQuery('');
+    setChoice({ pinId: pin.id });
+  }
+
+  if (!level) {
+    return (
+      <Screen title={t('floorplan.title')}>
+        <EmptyState
+          icon={MapIcon}
+          title={t('floorplan.none')}
+          message={t('floorplan.noneHelp')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('floorplan.title')}>
+      <SearchField
+        label={t('floorplan.search')}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      {query.trim() ? (
+        <FlatList
+          data={pins.filter(pin => matches(pin, query))}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.results}
+          ListEmptyComponent={<EmptyState title={t('floorplan.noMatch')} />}
+          renderItem={({ item }) => (
+            <ListRow
+              icon={PIN_ICONS[item.kind]}
+              label={item.label}
+              detail={levelOf(item.levelId)?.name}
+              onPress={() => select(item)}
+            />
+          )}
+        />
+      ) : (
+        <>
+          <ChipRow>
+            {levels.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                selected={id === level.id}
+                onPress={() => setChoice({ levelId: id })}
+              />
+            ))}
+          </ChipRow>
+          {selected ? (
+            <Banner message={`${selected.label} · ${level.name}`} />
+          ) : (
+            Boolean(choice.roomId ?? choice.pinId) && (
+              <Banner message={t('floorplan.noPin')} />
+            )
+          )}
+          <StoredFile key={level.id} fileId={level.fileId}>
+            {uri => (
+              <ZoomView
+                uri={uri}
+                label={level.name}
+                size={level}
+                focus={selected}
+                overlay={unzoomed =>
+                  pins
+                    .filter(pin => pin.levelId === level.id)
+                    .map(pin => (
+                      <PinMarker
+                        key={pin.id}
+                        pin={pin}
+                        selected={pin === selected}
+                        scale={unzoomed}
+                        onPress={() => select(pin)}
+                      />
+                    ))
+                }
+              />
+            )}
+          </StoredFile>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  results: { paddingHorizontal: spacing.lg },
+});
