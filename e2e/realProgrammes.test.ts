@@ -95,3 +95,23 @@ test(
     await page.context().close();
   },
 );
+
+test(
+  'scenario 17: offline, a word from an abstract never opened finds its MIDL paper',
+  needsRealProgrammes,
+  async () => {
+    const page = await enter('midl-2023.csv', 'America/Chicago');
+    await find(page, 'magnification');
+    await row(page, 'magnification').waitFor();
+    await goOffline(page);
+    await page.reload();
+    await find(page, 'magnification');
+    await row(page, 'magnification').getByRole('button').click();
+    assert.match(
+      await page.getByTestId('session-summary').innerText(),
+      /12 July/,
+    );
+    await page.getByRole('heading', { name: 'Abstract' }).waitFor();
+    await page.context().close();
+  },
+);

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { EntryList, type ListItem } from '../../components/EntryList';
 import { Screen } from '../../components/Screen';
 import { SpeakerAvatar } from '../../components/SpeakerAvatar';
+import { SpeakerContact } from '../../components/SpeakerContact';
 import type { ScreenProps } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme, selectTexts } from '../../shared/redux/programme';
@@ -53,6 +54,7 @@ export default function SpeakerScreen({ route }: ScreenProps<'Speaker'>) {
               )}
             </View>
             {bio && <AppText selectable>{bio}</AppText>}
+            <SpeakerContact speakerId={speaker.id} />
           </Card>
         }
         ListEmptyComponent={<EmptyState title={t('faculty.noSessions')} />}
