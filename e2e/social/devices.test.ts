@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { selectAgendaOf } from '../../app/src/shared/redux/agenda';
 import { selectAnnouncements } from '../../app/src/shared/redux/social/announcements';
 import {
   selectUnsent,
@@ -11,10 +12,7 @@ import {
   actOnMeeting,
   requestMeeting,
 } from '../../app/src/shared/redux/social/meetingActions';
-import {
-  selectAgendaMeetings,
-  selectMeetings,
-} from '../../app/src/shared/redux/social/meetings';
+import { selectMeetings } from '../../app/src/shared/redux/social/meetings';
 import { startCongress } from '../../server/test/social/support';
 import { eventually } from '../../server/test/support/client';
 import { headlessDevice, type HeadlessDevice } from '../support/headlessDevice';
@@ -60,7 +58,10 @@ async function phone(name: string) {
           ),
         title,
       ),
-    agenda: () => selectAgendaMeetings(device.state(), congressId),
+    agenda: () =>
+      selectAgendaOf(device.state(), congressId).flatMap(
+        card => card.meeting ?? [],
+      ),
   };
 }
 type Phone = Awaited<ReturnType<typeof phone>>;
@@ -94,6 +95,12 @@ test('acceptance 5: an accepted meeting reaches both agendas and calendars, and 
     [...ana.agenda(), ...ben.agenda()].map(each => each.personName),
     ['Ben', 'Ana'],
   );
+  const reminders = ben.device.services.notifications.pending;
+  await eventually(() => reminders.size > 0);
+  assert.deepEqual(
+    [...reminders.values()].map(each => each.at),
+    [Date.parse('2027-04-06T08:45:00Z')],
+  );
   ben.device.goOffline();
   await ben.device.restart();
   assert.equal(ben.agenda().length, 1);
@@ -104,6 +111,7 @@ test('acceptance 5: an accepted meeting reaches both agendas and calendars, and 
     () => ana.calendar.events.size + ben.calendar.events.size === 0,
   );
   assert.deepEqual(ben.agenda(), []);
+  await eventually(() => reminders.size === 0);
 });
 
 test('acceptance 6: with the calendar denied, an accepted meeting shows in the app', async () => {

@@ -12,7 +12,7 @@ export function PersonAvatar({
   size?: number;
 }) {
   const congressId = useAppSelector(selectOpenCongressId);
-  const id = person?.photoId;
+  const id = congressId && person?.photoId;
   const { uri } = useFile(
     id ? { id, path: `/congresses/${congressId}/photos/${id}` } : null,
   );

@@ -28,7 +28,7 @@ export async function searchPeople(
     .where('congressId', '=', congressId)
     .$if(role !== undefined, query => query.where('tickets.role', '=', role!));
   const isLarge = await tickets
-    .select('userId')
+    .select('congressId')
     .limit(1)
     .offset(FEW_HOLDERS)
     .executeTakeFirst();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -40,6 +40,7 @@ import { useDiscardGuard } from '../../shared/utils/useDiscardGuard';
 import { useFormat } from '../../shared/utils/useFormat';
 import { useMinute } from '../../shared/utils/useMinute';
 import { usePerson } from '../../shared/utils/usePeople';
+import { spacing } from '../../styles/spacing';
 
 const STEP = 15 * MINUTE;
 const FIRST_START = 7 * HOUR;
@@ -123,17 +124,19 @@ function RequestForm({
         <AppText size={14} weight="medium">
           {t('meetings.time', { zone: zone.name })}
         </AppText>
-        <ChipRow key={day}>
-          {startsOn(day).map(start => (
-            <Chip
-              key={start}
-              role="radio"
-              label={format.time(start, zone)}
-              selected={toIso(start) === watch('startsAt')}
-              onPress={() => setValue('startsAt', toIso(start))}
-            />
-          ))}
-        </ChipRow>
+        <View style={styles.edgeToEdge}>
+          <ChipRow key={day}>
+            {startsOn(day).map(start => (
+              <Chip
+                key={start}
+                role="radio"
+                label={format.time(start, zone)}
+                selected={toIso(start) === watch('startsAt')}
+                onPress={() => setValue('startsAt', toIso(start))}
+              />
+            ))}
+          </ChipRow>
+        </View>
       </View>
       <FormChoice
         control={control}
@@ -196,3 +199,7 @@ export default function MeetingRequestScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -spacing.lg },
+});

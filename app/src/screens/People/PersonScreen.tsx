@@ -97,6 +97,13 @@ export default function PersonScreen({
                   .filter(Boolean)
                   .join(' · ')}
               </AppText>
+              {![person.role, 'attendee'].includes(person.describedRole) && (
+                <AppText size={14} color="secondary" center>
+                  {t('people.describedRole', {
+                    role: t(`roles.${person.describedRole}`),
+                  })}
+                </AppText>
+              )}
               {person.bio ? <AppText selectable>{person.bio}</AppText> : null}
               {person.booth && (
                 <Button

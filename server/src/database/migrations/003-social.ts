@@ -6,9 +6,9 @@ const formerUser = (column: ColumnDefinitionBuilder) =>
   column.references('users.id').onDelete('set null');
 
 const INDEXES: Record<string, [table: string, ...columns: string[]]> = {
-  // People search scans these two and reads no table row that it doesn't return.
+  // For people search. With congressId first, SQLite would scan a congress to find one holder.
   directory: ['users', 'visible', 'searchText', 'id'],
-  ticketsByRole: ['tickets', 'congressId', 'role', 'userId'],
+  ticketsByRole: ['tickets', 'role', 'congressId', 'userId'],
   usersByPhoto: ['users', 'photoId'],
   connectionsByReceiver: ['connections', 'toId', 'congressId'],
   blocksByPerson: ['blocks', 'personId'],
