@@ -36,7 +36,8 @@ const { programme } = await readKnowledge(server.context.db, congressId);
 const [keynote, secondKeynote] = programme.sessions.filter(
   each => each.type === 'plenary',
 );
-const slides = programme.talksBySession.get(keynote!.id)![0]!.attachments[0]!;
+const lecture = programme.talksBySession.get(keynote!.id)![0]!;
+const slides = lecture.attachments[0]!;
 
 async function enter(name: string, permissions: string[] = []) {
   const user = await server.member(congressId, `${name}@example.org`);
@@ -50,6 +51,15 @@ const press = (page: Page, name: string) =>
   shown(page.getByRole('button', { name, exact: true })).click();
 const sees = (page: Page, text: string) =>
   shown(page.getByText(text)).first().waitFor();
+
+/** Through the search, since the list's first day depends on the date. */
+async function openEntry(page: Page, code: string, title: string) {
+  await page.getByTestId('programme-search').fill(code);
+  await shown(page.getByTestId('programme-row').filter({ hasText: code }))
+    .filter({ hasText: title })
+    .first()
+    .click();
+}
 
 /** Holds a printed code in front of the fake camera, as a video of one grey frame. */
 function holdUp(payload: string) {
@@ -155,7 +165,7 @@ test("acceptance 11: a session's room opens the floorplan on its level, highligh
   const pin = pins.find(each => each.roomId && each.levelId === levels[1]!.id)!;
   const session = programme.sessions.find(each => each.roomId === pin.roomId)!;
   const { page } = await enter('walker');
-  await page.getByTestId('programme-row').getByText(session.title).click();
+  await openEntry(page, session.code!, session.title);
   await page.getByTestId('session-room').click();
   const marker = page.getByTestId('pin-highlighted');
   assert.equal(await marker.getAttribute('aria-label'), pin.label);
@@ -195,15 +205,10 @@ test("acceptance 11: a session's room opens the floorplan on its level, highligh
   await page.context().close();
 });
 
-test('slides open in the app, and again offline', async () => {
+test('slides open again offline, and a poster once the app is online', async () => {
   const { page } = await enter('reader');
-  await page.getByTestId('programme-row').getByText(keynote!.title).click();
+  await openEntry(page, lecture.number!, lecture.title);
   const attachment = shown(page.getByRole('button', { name: slides.name }));
-  await shown(
-    page.getByText(programme.talksBySession.get(keynote!.id)![0]!.title),
-  )
-    .last()
-    .click();
   await attachment.click();
   await sees(page, 'Page 1 of');
   await press(page, 'Back');
@@ -213,6 +218,21 @@ test('slides open in the app, and again offline', async () => {
   await sees(page, 'Page 2 of');
   const { data } = PNG.sync.read(await page.getByTestId('zoomed').screenshot());
   assert.ok(new Set(data).size > 20);
+
+  await press(page, 'Back');
+  await press(page, 'Back');
+  const poster = [...programme.talkById.values()].find(
+    talk => talk.board && talk.attachments[0],
+  )!;
+  await openEntry(page, poster.number!, poster.title);
+  await shown(
+    page.getByRole('button', { name: poster.attachments[0]!.name }),
+  ).click();
+  await shown(
+    page.getByText('Available when online', { exact: true }),
+  ).waitFor();
+  await page.context().setOffline(false);
+  await page.getByTestId('zoomed').waitFor();
   await page.context().close();
 });
 

@@ -52,7 +52,7 @@ export function PasskeysSection() {
 
   return (
     <Card style={styles.card}>
-      <AppText role="heading" weight="bold">
+      <AppText role="heading" size={18} weight="bold">
         {t('passkeys.title')}
       </AppText>
       <AppText size={14} color="secondary">

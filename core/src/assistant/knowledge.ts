@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
-import type { Session, Texts } from '../programme/model';
+import type { Session } from '../programme/model';
 import { roomNameOf, type Programme } from '../programme/programme';
-import { buildSearchIndex } from '../search/searchIndex';
+import type { SearchIndex } from '../search/searchIndex';
 import { wordsOf } from '../search/words';
 
 export const NAMED_FIELDS = ['room', 'track', 'label'] as const;
@@ -22,6 +22,7 @@ export const cognateKey = (word: string) =>
     ? word
     : word
         .replace(/(?:idad|itat)$/, 'it')
+        .replace(/ics$/, '')
         .replace(/[kz]|ch|qu/g, 'c')
         .replace(/ph/g, 'f')
         .replace(/th/g, 't')
@@ -33,7 +34,7 @@ export const cognateKey = (word: string) =>
 export type Knowledge = ReturnType<typeof knowledgeOf>;
 
 /** What the assistant knows of one version of a programme. */
-export function knowledgeOf(programme: Programme, texts: Texts) {
+export function knowledgeOf(programme: Programme, index: SearchIndex) {
   const names = NAMED_FIELDS.flatMap(field =>
     [...new Set(programme.sessions.map(each => nameIn(programme, each, field)))]
       .flatMap(name => name ?? [])
@@ -51,7 +52,7 @@ export function knowledgeOf(programme: Programme, texts: Texts) {
   );
   return {
     programme,
-    index: buildSearchIndex(programme, texts),
+    index,
     /** The longest first, so that "Hall A 2" wins over "Hall A". */
     names: names
       .filter(({ phrase }) => phrase.length > 2)

@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { knowledgeOf } from '@congress/core/assistant/knowledge';
 import { indexProgramme } from '@congress/core/programme/programme';
+import { indexInSteps } from '@congress/core/search/searchIndex';
 import {
   readSessions,
   readSpeakers,
@@ -10,6 +12,8 @@ import {
 import { cached } from '../cached';
 import type { Db } from '../database/connection';
 
+const ENTRIES_AT_A_TIME = 100;
+
 export async function readKnowledge(db: Db, congressId: string) {
   const programme = indexProgramme({
     venue: await readVenue(db, congressId),
@@ -18,10 +22,20 @@ export async function readKnowledge(db: Db, congressId: string) {
     speakers: await readSpeakers(db, congressId),
   });
   const texts = await readTexts(db, congressId);
-  return knowledgeOf(
+  const steps = indexInSteps(
     programme,
     Object.fromEntries(texts.map(({ id, text }) => [id, text])),
   );
+  for (let count = 1; ; count++) {
+    const step = steps.next();
+    if (step.done) {
+      return knowledgeOf(programme, step.value);
+    }
+    // Other requests go on while a large programme is indexed.
+    if (count % ENTRIES_AT_A_TIME === 0) {
+      await setImmediate();
+    }
+  }
 }
 
 /** Reads a programme once for each of its versions. */
