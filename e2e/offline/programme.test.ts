@@ -3,6 +3,7 @@ import { after, test, type TestContext } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { DAY, HOUR } from '@congress/core/time/zone';
 import { selectSignedIn } from '../../app/src/shared/redux/account';
+import { askForNotifications } from '../../app/src/shared/redux/alerts/notify';
 import { selectCongress } from '../../app/src/shared/redux/congresses';
 import {
   selectProgramme,
@@ -217,6 +218,8 @@ test('at full size', async t => {
   );
 
   await t.test('a star writes only its own record', async () => {
+    // The very first star also notes that the user was asked about notifications.
+    await phone.dispatch(askForNotifications());
     const written: string[] = [];
     await phone.flush();
     phone.faults.write = keys => written.push(...keys);
