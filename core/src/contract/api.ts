@@ -10,7 +10,7 @@ import { meetingRefusals, meetingRoutes } from './meetings';
 import { chatRefusals, chatRoutes } from './chat';
 import { assistantRefusals, assistantRoutes } from './assistant';
 import { passkeyRefusals, passkeyRoutes } from './passkeys';
-import { erasureRefusals, erasureRoutes } from './erasure';
+import { erasureRoutes } from './erasure';
 
 /** Every HTTP route. It types the server's handlers and the app's client. */
 export const routes = {
@@ -49,7 +49,6 @@ export const refusalStatus = {
   ...chatRefusals,
   ...assistantRefusals,
   ...passkeyRefusals,
-  ...erasureRefusals,
 };
 export type RefusalCode = keyof typeof refusalStatus;
 

@@ -9,5 +9,3 @@ export const erasureRoutes = {
       "Deletes the account and all that it holds. A congress's last organizer is refused.",
   },
 } as const satisfies Routes;
-
-export const erasureRefusals = {};
