@@ -38,11 +38,7 @@ export async function searchPeople(
     .where('userId', 'is not', null);
   const blocks = db.selectFrom('blocks');
 
-  let page = db
-    .selectFrom('users')
-    .select('users.id')
-    .where('searchText', '!=', '')
-    .where('users.id', '!=', userId);
+  let page = db.selectFrom('users').select('users.id');
   for (const word of new Set(nameKey(q).split(' ').filter(Boolean))) {
     page = page.where(
       sql<boolean>`"searchText" like ${containing(word)} escape '\\'`,
@@ -64,6 +60,8 @@ export async function searchPeople(
         )
     : page.where(sql<boolean>`visible + 0 = 1`).where('id', 'in', holders);
   page = page
+    .where('searchText', '!=', '')
+    .where('users.id', '!=', userId)
     .where(
       'users.id',
       'not in',
