@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SOCIAL_LIMITS } from '../social/limits';
 import { congressParams, id, instant, requiredText } from './fields';
-import type { Refusals, Routes } from './route';
+import type { Routes } from './route';
 
 export const announcement = z.object({
   id,
@@ -60,5 +60,3 @@ export const announcementRoutes = {
     params: announcementParams,
   },
 } as const satisfies Routes;
-
-export const announcementRefusals = {} as const satisfies Refusals;

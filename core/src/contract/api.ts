@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { accountRefusals, accountRoutes } from './accounts';
 import { congressRoutes } from './congresses';
-import { starRefusals, starRoutes } from './stars';
+import { starRoutes } from './stars';
 import { importRefusals, importRoutes } from './imports';
 import { consoleRefusals, consoleRoutes } from './console';
-import { announcementRefusals, announcementRoutes } from './announcements';
+import { announcementRoutes } from './announcements';
 import { peopleRefusals, peopleRoutes } from './people';
 import { meetingRefusals, meetingRoutes } from './meetings';
-import { chatRefusals, chatRoutes } from './chat';
+import { chatRoutes } from './chat';
 import { assistantRefusals, assistantRoutes } from './assistant';
 import { passkeyRefusals, passkeyRoutes } from './passkeys';
 import { erasureRoutes } from './erasure';
@@ -40,13 +40,10 @@ export const refusalStatus = {
   too_large: 413,
   unsupported_file: 415,
   ...accountRefusals,
-  ...starRefusals,
   ...importRefusals,
   ...consoleRefusals,
-  ...announcementRefusals,
   ...peopleRefusals,
   ...meetingRefusals,
-  ...chatRefusals,
   ...assistantRefusals,
   ...passkeyRefusals,
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { congressParams, id, instant } from './fields';
 import { person } from './people';
-import type { Refusals, Routes } from './route';
+import type { Routes } from './route';
 
 export const message = z.object({
   id,
@@ -62,5 +62,3 @@ export const chatRoutes = {
     response: z.object({ messages: z.array(message), hasEarlier: z.boolean() }),
   },
 } as const satisfies Routes;
-
-export const chatRefusals = {} as const satisfies Refusals;

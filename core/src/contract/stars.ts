@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { congressParams, id, instant } from './fields';
-import type { Refusals, Routes } from './route';
+import type { Routes } from './route';
 
 const star = z.object({ id, starred: z.boolean(), changedAt: instant });
 
@@ -34,5 +34,3 @@ export const starRoutes = {
     response: z.object({ stars: z.array(star) }),
   },
 } as const satisfies Routes;
-
-export const starRefusals = {} as const satisfies Refusals;
