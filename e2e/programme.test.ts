@@ -89,7 +89,11 @@ test('scenario 7: a star keeps day, filter and scroll position, and shows in gri
   );
   // Vienna's clocks change between today and the congress.
   assert.match(await row(page, 'Topic 10').innerText(), /^0?9:00–10:00/);
+  await row(page, 'Topic 20').evaluate(element => element.scrollIntoView());
+  assert.ok((await scrollTop(page)) > 0);
   await page.getByTestId('day-chip').nth(1).click();
+  await row(page, 'Topic 11').waitFor();
+  assert.equal(await scrollTop(page), 0);
   await page.getByTestId('filters').click();
   await page.getByRole('checkbox', { name: 'Fungi, 12' }).click();
   await page.getByTestId('filters-done').click();

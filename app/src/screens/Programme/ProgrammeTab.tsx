@@ -89,10 +89,15 @@ function Finder({ programme }: { programme: Programme }) {
       return <ResultList key={key} results={results} query={finding.query} />;
     }
     const shown = { programme, sessions, now: day === today ? now : null };
+    // Between other days than today, the list keeps its rows and refills them, which is quicker.
     return offersGrid && wantsGrid ? (
       <DayGrid key={key} {...shown} />
     ) : (
-      <DayList key={key} {...shown} />
+      <DayList
+        key={JSON.stringify([day === today, filters])}
+        day={day}
+        {...shown}
+      />
     );
   }
 
