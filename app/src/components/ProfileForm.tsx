@@ -11,6 +11,7 @@ import {
   selectProfile,
 } from '../shared/redux/account';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { useDiscardGuard } from '../shared/utils/useDiscardGuard';
 import { Button } from './Button';
 import { Failure } from './Failure';
 import { FormChoice } from './FormChoice';
@@ -26,22 +27,25 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }) {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
   const language = useAppSelector(selectLanguage);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(fields),
     defaultValues: {
-      name: '',
-      role: 'attendee',
-      affiliation: '',
-      bio: '',
-      visible: false,
-      ...profile,
+      name: profile?.name ?? '',
+      role: profile?.role ?? 'attendee',
+      affiliation: profile?.affiliation ?? '',
+      bio: profile?.bio ?? '',
+      visible: profile?.visible ?? false,
     },
   });
+  useDiscardGuard(Boolean(onSaved) && formState.isDirty);
   const { field: visible } = useController({ control, name: 'visible' });
   const save = useMutation({
     mutationFn: (values: z.output<typeof fields>) =>
       dispatch(saveProfile({ ...values, language })),
-    onSuccess: () => onSaved?.(),
+    onSuccess: (_profile, values) => {
+      reset(values, { keepValues: true });
+      onSaved?.();
+    },
   });
   return (
     <>
