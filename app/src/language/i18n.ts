@@ -1,10 +1,13 @@
 import { createInstance } from 'i18next';
-import { LANGUAGES, type Language } from '@congress/core/people';
-import { fragments, type Translations } from './resources';
+import { type Language } from '@congress/core/people';
+import de from './json/de.json';
+import en from './json/en.json';
+import es from './json/es.json';
+import fr from './json/fr.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Translations };
+    resources: { translation: typeof en };
   }
 }
 
@@ -14,15 +17,15 @@ export const i18n = createInstance();
 i18n.init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: {},
+  resources: {
+    en: { translation: en },
+    fr: { translation: fr },
+    de: { translation: de },
+    es: { translation: es },
+  },
   initAsync: false,
   interpolation: { escapeValue: false },
 });
-LANGUAGES.forEach(language =>
-  fragments[language].forEach(fragment =>
-    i18n.addResourceBundle(language, 'translation', fragment, true),
-  ),
-);
 
 export const translatorFor = (language: Language) => i18n.getFixedT(language);
 
