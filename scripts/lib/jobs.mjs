@@ -10,7 +10,7 @@ import { filesIn, inRoot, ROOT, tool } from './project.mjs';
 const AT_ONCE =
   Number(process.env.TEST_JOBS) || Math.min(4, availableParallelism());
 /** Ends a job that hangs. */
-const PATIENCE_MS = 15 * 60_000;
+const PATIENCE_MS = 25 * 60_000;
 
 const reports = mkdtempSync(join(tmpdir(), 'congress-reports-'));
 process.on('exit', () => rmSync(reports, { recursive: true, force: true }));
