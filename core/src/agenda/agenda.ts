@@ -1,4 +1,5 @@
 import { compareText, groupBy } from '../collections';
+import { appearancesOf } from '../programme/faculty';
 import type { Session, Talk } from '../programme/model';
 import {
   findEntry,
@@ -6,7 +7,7 @@ import {
   type Programme,
   type Span,
 } from '../programme/programme';
-import { findConflicts, isSqueezed, type Conflict } from './conflicts';
+import { withConflicts, type Clash, type Conflict } from './conflicts';
 
 export type Duty = 'chairing' | 'speaking' | 'presenting';
 
@@ -19,6 +20,7 @@ export interface AgendaEntry extends Span {
   /** `during` is a talk with no time of its own; `dropIn` is a poster. Both carry their session's times. */
   timing: 'fixed' | 'during' | 'dropIn';
   cancelled: boolean;
+  clash: Clash | null;
 }
 
 export interface AgendaMeeting extends Span {
@@ -34,6 +36,8 @@ export interface AgendaCard extends Span {
   meeting: AgendaMeeting | null;
   entries: AgendaEntry[];
   cancelled: boolean;
+  /** The worst of its conflicts. */
+  clash: Clash | null;
   conflicts: Conflict[];
   /** Posters whose slot the fixed entries all but fill. */
   squeezed: boolean;
@@ -47,23 +51,18 @@ export interface AgendaSources {
   meetings?: readonly AgendaMeeting[];
 }
 
+const UNFLAGGED = { clash: null, conflicts: [], squeezed: false };
+
 function dutiesOf(programme: Programme, speakerIds: readonly string[]) {
   const duties = new Map<string, Duty>();
-  const isMine = (ids: string[]) => ids.some(id => speakerIds.includes(id));
-  for (const session of speakerIds.length > 0 ? programme.sessions : []) {
-    for (const entry of [
-      session,
-      ...(programme.talksBySession.get(session.id) ?? []),
-    ]) {
-      if (isMine(entry.speakerIds)) {
-        duties.set(
-          entry.id,
-          session.type === 'poster' ? 'presenting' : 'speaking',
-        );
-      }
-    }
-    if (isMine(session.chairIds)) {
-      duties.set(session.id, 'chairing');
+  for (const { session, talk, role } of speakerIds.flatMap(id =>
+    appearancesOf(programme, id),
+  )) {
+    const { id } = talk ?? session;
+    if (role === 'chair') {
+      duties.set(id, 'chairing');
+    } else if (!duties.has(id)) {
+      duties.set(id, session.type === 'poster' ? 'presenting' : 'speaking');
     }
   }
   return duties;
@@ -76,6 +75,7 @@ function entryFor(
   duty: Duty | null,
 ): AgendaEntry {
   const span = talk && talkSpan(talk, session);
+  const isDropIn = session.type === 'poster' && duty !== 'chairing';
   const isUntimed = talk && !span && !duty;
   return {
     id: (talk ?? session).id,
@@ -84,19 +84,20 @@ function entryFor(
     duty,
     startsAt: (span ?? session).startsAt,
     endsAt: (span ?? session).endsAt,
-    timing:
-      session.type === 'poster' && duty !== 'chairing'
-        ? 'dropIn'
-        : isUntimed
-          ? 'during'
-          : 'fixed',
+    timing: isDropIn ? 'dropIn' : isUntimed ? 'during' : 'fixed',
     cancelled: session.cancelled || Boolean(talk?.cancelled),
+    clash: null,
   };
 }
 
+/** From the first start to the last end. */
+export const spanOver = (spans: readonly Span[]): Span => ({
+  startsAt: Math.min(...spans.map(span => span.startsAt)),
+  endsAt: Math.max(...spans.map(span => span.endsAt)),
+});
+
 function sessionCard(session: Session, entries: AgendaEntry[]): AgendaCard {
   const live = entries.filter(entry => !entry.cancelled);
-  const counted = live.length > 0 ? live : entries;
   return {
     id: session.id,
     session,
@@ -104,13 +105,21 @@ function sessionCard(session: Session, entries: AgendaEntry[]): AgendaCard {
     entries: entries.sort(
       (a, b) => (a.talk?.position ?? -1) - (b.talk?.position ?? -1),
     ),
-    startsAt: Math.min(...counted.map(entry => entry.startsAt)),
-    endsAt: Math.max(...counted.map(entry => entry.endsAt)),
     cancelled: live.length === 0,
-    conflicts: [],
-    squeezed: false,
+    ...spanOver(live.length > 0 ? live : entries),
+    ...UNFLAGGED,
   };
 }
+
+const meetingCard = (meeting: AgendaMeeting): AgendaCard => ({
+  id: meeting.id,
+  session: null,
+  meeting,
+  entries: [],
+  cancelled: false,
+  ...spanOver([meeting]),
+  ...UNFLAGGED,
+});
 
 /** The user's cards in time order, with their conflicts. */
 export function buildAgenda({
@@ -120,58 +129,40 @@ export function buildAgenda({
   meetings = [],
 }: AgendaSources): AgendaCard[] {
   const duties = dutiesOf(programme, speakerIds);
-  const found = [...new Set([...starredIds, ...duties.keys()])].flatMap(id => {
-    const place = findEntry(programme, id);
-    return place
-      ? {
-          session: place.session,
-          entry: entryFor(
-            place.session,
-            place.talk,
-            starredIds.has(id),
-            duties.get(id) ?? null,
-          ),
-        }
-      : [];
-  });
-  const cards: AgendaCard[] = [
-    ...[...groupBy(found, each => each.session)].map(([session, group]) =>
+  const places = [...new Set([...starredIds, ...duties.keys()])].flatMap(
+    id => findEntry(programme, id) ?? [],
+  );
+  const cards = [...groupBy(places, place => place.session)]
+    .map(([session, group]) =>
       sessionCard(
         session,
-        group.map(each => each.entry),
+        group.map(({ talk }) => {
+          const { id } = talk ?? session;
+          const duty = duties.get(id) ?? null;
+          return entryFor(session, talk, starredIds.has(id), duty);
+        }),
       ),
-    ),
-    ...meetings.map(meeting => ({
-      id: meeting.id,
-      session: null,
-      meeting,
-      entries: [],
-      startsAt: meeting.startsAt,
-      endsAt: meeting.endsAt,
-      cancelled: false,
-      conflicts: [],
-      squeezed: false,
-    })),
-  ].sort(
-    (a, b) =>
-      a.startsAt - b.startsAt || a.endsAt - b.endsAt || compareText(a.id, b.id),
-  );
-  return cards.map(card => ({
-    ...card,
-    conflicts: findConflicts(card, cards),
-    squeezed: isSqueezed(card, cards),
-  }));
+    )
+    .concat(meetings.map(meetingCard))
+    .sort(
+      (a, b) =>
+        a.startsAt - b.startsAt ||
+        a.endsAt - b.endsAt ||
+        compareText(a.session?.code ?? '', b.session?.code ?? '') ||
+        compareText(a.id, b.id),
+    );
+  return cards.map(card => withConflicts(card, cards));
 }
 
-/** The cards that starring this session or talk would clash with. */
-export function clashesWith(
-  programme: Programme,
+/** The card that this session or talk alone would make on the agenda, with its conflicts. */
+export function previewOf(
+  { session, talk }: { session: Session; talk: Talk | null },
   agenda: readonly AgendaCard[],
-  id: string,
 ) {
-  const [candidate] = buildAgenda({ programme, starredIds: new Set([id]) });
-  const conflicts = candidate ? findConflicts(candidate, agenda) : [];
-  return conflicts.flatMap(({ cardId, certain }) =>
-    agenda.filter(card => card.id === cardId).map(card => ({ card, certain })),
-  );
+  const { id } = talk ?? session;
+  const duty = agenda
+    .find(card => card.id === session.id)
+    ?.entries.find(entry => entry.id === id)?.duty;
+  const entry = entryFor(session, talk, true, duty ?? null);
+  return withConflicts(sessionCard(session, [entry]), agenda);
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { buildAgenda, clashesWith } from '../../src/agenda/agenda';
+import { buildAgenda, previewOf } from '../../src/agenda/agenda';
 import { gapsBetween, otherShowings } from '../../src/agenda/planning';
-import { indexProgramme } from '../../src/programme/programme';
+import { findEntry, indexProgramme } from '../../src/programme/programme';
 import { suggest } from '../../src/suggestions/suggest';
 import { MINUTE } from '../../src/time/zone';
 
@@ -95,15 +95,10 @@ test('a talk without its own time only may clash, before and after starring', ()
     [session('A', '09:00', '10:00'), session('B', '09:00', '10:00')],
     [talk('T', 'B')],
   );
-  const clashes = clashesWith(
-    programme,
-    buildAgenda({ programme, starredIds: new Set(['A']) }),
-    'T',
-  );
-  assert.deepEqual(
-    clashes.map(({ card, certain }) => [card.id, certain]),
-    [['A', false]],
-  );
+  const agenda = buildAgenda({ programme, starredIds: new Set(['A']) });
+  assert.deepEqual(previewOf(findEntry(programme, 'T')!, agenda).conflicts, [
+    { cardId: 'A', certain: false },
+  ]);
 });
 
 test('posters flag nothing, and are flagged only with under 15 minutes free', () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { clashesWith } from '@congress/core/agenda/agenda';
-import type { Programme } from '@congress/core/programme/programme';
+import { previewOf } from '@congress/core/agenda/agenda';
+import { rivalsOf } from '@congress/core/agenda/conflicts';
+import { findEntry, type Programme } from '@congress/core/programme/programme';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { selectAgenda } from '../../shared/redux/agenda';
@@ -19,7 +20,9 @@ export function Clashes({
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const clashes = clashesWith(programme, useAppSelector(selectAgenda), id);
+  const agenda = useAppSelector(selectAgenda);
+  const entry = findEntry(programme, id);
+  const clashes = entry ? rivalsOf(previewOf(entry, agenda), agenda) : [];
   return (
     clashes.length > 0 && (
       <Card testID="clashes" style={styles.card}>

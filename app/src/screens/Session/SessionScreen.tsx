@@ -4,22 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { findEntry } from '@congress/core/programme/programme';
 import { search } from '@congress/core/search/search';
 import { termsOf } from '@congress/core/search/words';
-import { ShareIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryList, type ListItem } from '../../components/EntryList';
-import { IconButton } from '../../components/IconButton';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import type { ScreenProps } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
-import { useShareEntry } from '../../shared/utils/links';
 import { useSearchIndex } from '../../shared/utils/useSearchIndex';
 import { spacing } from '../../styles/spacing';
 import { About } from './About';
 import { Clashes } from './Clashes';
+import { ShareButton } from './ShareButton';
 import { Summary, type EntryProps } from './Summary';
 
 const SEARCHABLE_FROM = 12;
@@ -27,21 +25,12 @@ const SEARCHABLE_FROM = 12;
 export default function SessionScreen({ route }: ScreenProps<'Session'>) {
   const { t } = useTranslation();
   const programme = useAppSelector(selectProgramme);
-  const share = useShareEntry();
   const { id } = route.params;
   const entry = programme && findEntry(programme, id);
   return (
     <Screen
       title={t(entry?.talk ? 'session.talk' : 'session.title')}
-      action={
-        entry && (
-          <IconButton
-            icon={ShareIcon}
-            label={t('session.share')}
-            onPress={() => share(id, (entry.talk ?? entry.session).title)}
-          />
-        )
-      }
+      action={entry && <ShareButton programme={programme} {...entry} />}
     >
       {entry ? (
         <Detail key={id} programme={programme} {...entry} />

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { buildAgenda, type AgendaCard } from '@congress/core/agenda/agenda';
+import { clashesById, type Clash } from '@congress/core/agenda/conflicts';
 import { selectCongress, selectCongresses } from './congresses';
 import { selectProgrammeOf } from './programme';
 import { selectAgendaMeetings } from './social/meetings';
@@ -27,3 +28,9 @@ export const selectAgendaOf = createSelector(
 
 export const selectAgenda = (state: RootState) =>
   selectAgendaOf(state, selectCongress(state)?.id ?? '');
+
+const selectClashes = createSelector(selectAgenda, clashesById);
+
+/** Whether a session or talk on the agenda clashes. A session does when any of its starred talks does. */
+export const selectClash = (state: RootState, id: string): Clash | null =>
+  selectClashes(state).get(id) ?? null;

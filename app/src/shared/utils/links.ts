@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { WEB_APP_PATH } from '@congress/core/contract/paths';
-import { selectServerUrl } from '../redux/account';
-import { useAppSelector } from '../redux/hooks';
-import { shareLink } from '../services/share';
-import { toast } from '../services/toast';
 
-export const entryLink = (serverUrl: string, id: string) =>
-  `${serverUrl}${WEB_APP_PATH}session/${id}`;
+export interface EntryLink {
+  id: string;
+  congress?: string;
+}
 
-export function useShareEntry() {
-  const { t } = useTranslation();
-  const serverUrl = useAppSelector(selectServerUrl);
-  return (id: string, title: string) =>
-    shareLink(title, entryLink(serverUrl, id)).then(
-      outcome => outcome === 'copied' && toast(t('common.linkCopied')),
-      () => toast(t('errors.unknown')),
-    );
+export const entryLink = (serverUrl: string, congressId: string, id: string) =>
+  `${serverUrl}${WEB_APP_PATH}session/${id}?congress=${congressId}`;
+
+/** Reads a web address or a `conferencecongress://` one. Null when it names no session or talk. */
+export function readEntryLink(url: string): EntryLink | null {
+  const id = /^[^?#]*\/session\/([\w-]+)/.exec(url)?.[1];
+  const congress = /[?&]congress=([\w-]+)/.exec(url)?.[1];
+  return id ? { id, congress } : null;
 }
