@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmHost } from './components/confirm';
 import { ConnectivityWatcher } from './components/ConnectivityWatcher';
+import { LinkWatcher } from './components/LinkWatcher';
 import { NotificationWatcher } from './components/NotificationWatcher';
 import { i18n } from './language/i18n';
 import { queryClient } from './network/queryClient';
@@ -36,6 +37,7 @@ function Content() {
     <>
       <RootStack />
       <ConfirmHost />
+      <LinkWatcher />
       <NotificationWatcher />
       <ConnectivityWatcher />
     </>

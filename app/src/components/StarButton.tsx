@@ -6,7 +6,13 @@ import { selectIsStarred, setStar } from '../shared/redux/stars';
 import { useColors } from '../styles/theme';
 import { Touchable } from './Touchable';
 
-export function StarButton({ id, title }: { id: string; title: string }) {
+interface Props {
+  id: string;
+  title: string;
+  onToggled?(starred: boolean): void;
+}
+
+export function StarButton({ id, title, onToggled }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
@@ -17,7 +23,10 @@ export function StarButton({ id, title }: { id: string; title: string }) {
       role="checkbox"
       aria-checked={starred}
       label={t('entry.star', { title })}
-      onPress={() => dispatch(setStar(id, !starred))}
+      onPress={() => {
+        dispatch(setStar(id, !starred));
+        onToggled?.(!starred);
+      }}
       style={styles.button}
     >
       <StarIcon

@@ -1,8 +1,8 @@
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '../components/Loading';
+import { Contained } from '../components/Contained';
 import HomeScreen from '../screens/Home/HomeScreen';
 import { selectProfile, selectSignedIn } from '../shared/redux/account';
 import { selectCongress } from '../shared/redux/congresses';
@@ -13,19 +13,22 @@ import { useColors } from '../styles/theme';
 import { innerScreens } from './innerScreens';
 import { linking } from './linking';
 import type { RouteParams } from './names';
+import { onDemand } from './onDemand';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-const CongressPicker = lazy(
+const CongressPicker = onDemand(
   () => import('../screens/CongressPicker/CongressPickerScreen'),
 );
 const { Settings, CreateCongress, EditProfile, Blocked } = innerScreens;
 
 /** The screens of each stage; the first is where it opens. */
 const STAGES = {
-  signedOut: { SignIn: lazy(() => import('../screens/SignIn/SignInScreen')) },
+  signedOut: {
+    SignIn: onDemand(() => import('../screens/SignIn/SignInScreen')),
+  },
   newUser: {
-    ProfileSetup: lazy(
+    ProfileSetup: onDemand(
       () => import('../screens/ProfileSetup/ProfileSetupScreen'),
     ),
   },
@@ -43,8 +46,10 @@ function selectStage(state: RootState): keyof typeof STAGES {
   return selectCongress(state) ? 'attending' : 'choosing';
 }
 
-const whileLoading = ({ children }: { children: ReactElement }) => (
-  <Suspense fallback={<Loading />}>{children}</Suspense>
+const contained = ({ children }: { children: ReactElement }) => (
+  <Contained header>
+    <Suspense fallback={null}>{children}</Suspense>
+  </Contained>
 );
 
 export function RootStack() {
@@ -64,7 +69,7 @@ export function RootStack() {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={whileLoading}
+        screenLayout={contained}
       >
         {Object.entries(STAGES[stage]).map(([name, screen]) => (
           // No screen outlives its stage or its congress.

@@ -1,29 +1,28 @@
-import { lazy } from 'react';
+import { agendaScreens } from './agendaRoutes';
 import { consoleScreens } from './consoleRoutes';
+import { onDemand } from './onDemand';
 
-/** Loaded when first opened, so that start-up reads only the programme's code. */
 export const innerScreens = {
-  Session: lazy(() => import('../screens/Session/SessionScreen')),
-  Speaker: lazy(() => import('../screens/Faculty/SpeakerScreen')),
-  Changes: lazy(() => import('../screens/Changes/ChangesScreen')),
-  Settings: lazy(() => import('../screens/Settings/SettingsScreen')),
-  Person: lazy(() => import('../screens/People/PersonScreen')),
-  Connections: lazy(() => import('../screens/People/ConnectionsScreen')),
-  Blocked: lazy(() => import('../screens/People/BlockedScreen')),
-  EditProfile: lazy(() => import('../screens/People/EditProfileScreen')),
-  Meetings: lazy(() => import('../screens/Meetings/MeetingsScreen')),
-  MeetingRequest: lazy(
+  ...agendaScreens,
+  Changes: onDemand(() => import('../screens/Changes/ChangesScreen')),
+  Settings: onDemand(() => import('../screens/Settings/SettingsScreen')),
+  Person: onDemand(() => import('../screens/People/PersonScreen')),
+  Connections: onDemand(() => import('../screens/People/ConnectionsScreen')),
+  Blocked: onDemand(() => import('../screens/People/BlockedScreen')),
+  EditProfile: onDemand(() => import('../screens/People/EditProfileScreen')),
+  Meetings: onDemand(() => import('../screens/Meetings/MeetingsScreen')),
+  MeetingRequest: onDemand(
     () => import('../screens/Meetings/MeetingRequestScreen'),
   ),
-  Conversation: lazy(() => import('../screens/Chats/ConversationScreen')),
-  InfoCenter: lazy(() => import('../screens/InfoCenter/InfoCenterScreen')),
-  AnnouncementsEditor: lazy(
+  Conversation: onDemand(() => import('../screens/Chats/ConversationScreen')),
+  InfoCenter: onDemand(() => import('../screens/InfoCenter/InfoCenterScreen')),
+  AnnouncementsEditor: onDemand(
     () => import('../screens/InfoCenter/AnnouncementsEditorScreen'),
   ),
-  Floorplan: lazy(() => import('../screens/Floorplan/FloorplanScreen')),
-  Scanner: lazy(() => import('../screens/Scanner/ScannerScreen')),
-  Ticket: lazy(() => import('../screens/Ticket/TicketScreen')),
-  Viewer: lazy(() => import('../screens/Viewer/ViewerScreen')),
-  Assistant: lazy(() => import('../screens/Assistant/AssistantScreen')),
+  Floorplan: onDemand(() => import('../screens/Floorplan/FloorplanScreen')),
+  Scanner: onDemand(() => import('../screens/Scanner/ScannerScreen')),
+  Ticket: onDemand(() => import('../screens/Ticket/TicketScreen')),
+  Viewer: onDemand(() => import('../screens/Viewer/ViewerScreen')),
+  Assistant: onDemand(() => import('../screens/Assistant/AssistantScreen')),
   ...consoleScreens,
 };

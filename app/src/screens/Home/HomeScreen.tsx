@@ -1,13 +1,14 @@
-import { lazy, Suspense, useState, type ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TicketIcon } from '../../assets/icons';
+import { Contained } from '../../components/Contained';
 import { EmptyState } from '../../components/EmptyState';
 import { LastSync } from '../../components/LastSync';
-import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import type { ScreenProps, TabName } from '../../routes/names';
+import { onDemand } from '../../routes/onDemand';
 import { selectCongress } from '../../shared/redux/congresses';
 import { useAppSelector } from '../../shared/redux/hooks';
 import ProgrammeTab from '../Programme/ProgrammeTab';
@@ -16,9 +17,9 @@ import { HeaderMenu } from './HeaderMenu';
 
 const TABS: Record<TabName, ComponentType> = {
   programme: ProgrammeTab,
-  agenda: lazy(() => import('../Agenda/AgendaTab')),
-  people: lazy(() => import('./PeopleTab')),
-  chats: lazy(() => import('../Chats/ChatsTab')),
+  agenda: onDemand(() => import('../Agenda/AgendaTab')),
+  people: onDemand(() => import('./PeopleTab')),
+  chats: onDemand(() => import('../Chats/ChatsTab')),
 };
 
 export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
@@ -55,9 +56,9 @@ export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
                 key={name}
                 style={name === tab ? styles.shown : styles.hidden}
               >
-                <Suspense fallback={<Loading />}>
+                <Contained>
                   <Tab />
-                </Suspense>
+                </Contained>
               </View>
             );
           })}
