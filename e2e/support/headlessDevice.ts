@@ -34,8 +34,10 @@ interface Faults {
     config: Parameters<AxiosAdapter>[0],
     send: AxiosAdapter,
   ): ReturnType<AxiosAdapter>;
-  /** Runs before each write to storage, and may throw. */
+  /** Runs before each write to storage or the keystore, and may throw. */
   write?(keys: string[]): void;
+  /** Runs before each read from storage, and may throw. */
+  read?(key: string): void;
 }
 
 const http = axios.getAdapter('http');
@@ -74,12 +76,19 @@ export async function headlessDevice(
         throw new Error('No network, or the app was killed.');
       }
     }
-    const storage = memoryStorage(disk, keys => {
+    function beforeWrite(keys: string[]) {
       check(true);
       faults.write?.(keys);
-    });
+    }
+    const storage = memoryStorage(disk, beforeWrite, key => faults.read?.(key));
     const launched = createAppStore({
       ...services,
+      notifications: new Proxy(services.notifications, {
+        get(system, name) {
+          check(true);
+          return Reflect.get(system, name);
+        },
+      }),
       storage: {
         ...storage,
         // redux-persist's timers outlive a kill, and it would report each failure.
@@ -89,7 +98,7 @@ export async function headlessDevice(
       secureStore: {
         ...secureStore,
         async write(saved) {
-          check(true);
+          beforeWrite(['keystore']);
           await secureStore.write(saved);
         },
       },

@@ -5,7 +5,12 @@ import { selectSignedIn } from '../shared/redux/account';
 import { foregrounded } from '../shared/redux/events';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import { goOnline } from '../shared/redux/startUp';
-import { reconnect, selectSync, syncNow } from '../shared/redux/sync';
+import {
+  reconnect,
+  selectSync,
+  selectWaitingCount,
+  syncNow,
+} from '../shared/redux/sync';
 import { connectivity } from '../shared/services/connectivity';
 import { installation } from '../shared/services/installation';
 
@@ -19,7 +24,8 @@ export function ConnectivityWatcher() {
   const isSignedIn = useAppSelector(selectSignedIn);
   const needsRetry = useAppSelector(state => {
     const { running, failure, offline } = selectSync(state);
-    return !running && (offline || failure === 'unreachable');
+    const isBehind = failure === 'unreachable' || selectWaitingCount(state) > 0;
+    return !running && (offline || isBehind);
   });
 
   useEffect(() => {

@@ -1,38 +1,14 @@
-import { CommonActions } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REMINDER_LEAD } from '@congress/core/reminders/reminders';
 import { updateReminders } from '../shared/redux/alerts/reminders';
 import { selectReminderState } from '../shared/redux/alerts/settings';
-import {
-  openCongress,
-  selectCongress,
-  selectCongresses,
-} from '../shared/redux/congresses';
+import { selectCongresses } from '../shared/redux/congresses';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
-import { navigationHandle } from '../shared/services/navigation';
 import { notifications } from '../shared/services/notifications';
 import type { NoticeTarget } from '../shared/services/notifications/types';
 import { toast } from '../shared/services/toast';
-
-/** Navigates as soon as the navigator has the route, which on a cold start is not at once. */
-function navigateWhenAble({ route, params }: NoticeTarget, done: () => void) {
-  const stop = navigationHandle.addListener('state', attempt);
-  function attempt() {
-    if (
-      navigationHandle.isReady() &&
-      navigationHandle.getRootState()?.routeNames.includes(route)
-    ) {
-      stop();
-      done();
-      navigationHandle.dispatch(
-        CommonActions.navigate(route, params, { pop: route === 'Home' }),
-      );
-    }
-  }
-  attempt();
-  return stop;
-}
+import { useGoTo } from '../shared/utils/useGoTo';
 
 /** When notifications have just been allowed, says so if reminders can't be fully relied on. */
 function useReminderCaveat() {
@@ -54,7 +30,6 @@ function useReminderCaveat() {
 export function NotificationWatcher() {
   const dispatch = useAppDispatch();
   const [target, setTarget] = useState<NoticeTarget | null>(null);
-  const openId = useAppSelector(selectCongress)?.id;
   const isMember = useAppSelector(state =>
     selectCongresses(state).some(({ id }) => id === target?.congressId),
   );
@@ -66,16 +41,10 @@ export function NotificationWatcher() {
     return () => clearInterval(timer);
   }, [dispatch]);
   useEffect(() => {
-    if (!target) {
-      return;
-    }
     if (!isMember) {
       setTarget(null);
-    } else if (openId !== target.congressId) {
-      dispatch(openCongress(target.congressId));
-    } else {
-      return navigateWhenAble(target, () => setTarget(null));
     }
-  }, [dispatch, target, isMember, openId]);
+  }, [target, isMember]);
+  useGoTo(isMember ? target : null, setTarget);
   return null;
 }

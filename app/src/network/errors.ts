@@ -17,6 +17,9 @@ export class Unreachable extends Error {
   }
 }
 
+/** Our own server answered, with a 5xx or a cut reply. Other requests may still work. */
+export class BadAnswer extends Unreachable {}
+
 /** A refusal of the write itself. One that only lacks a sign-in stays queued for the next. */
 export const isFinalRefusal = (error: unknown): error is Refused =>
   error instanceof Refused && error.status !== 401;

@@ -70,8 +70,8 @@ export function createLiveSocket(options: LiveSocketOptions) {
   }
 
   function hear(event: ServerEvent) {
-    clearTimeout(deadline);
     if (event.type === 'ready' || event.type === 'pong') {
+      clearTimeout(deadline);
       isReady = true;
       failures = 0;
       clearTimeout(nextStep);

@@ -30,12 +30,16 @@ const signedOut = () => new Refused('unauthorized', 401);
 export function createSession(options: SessionOptions) {
   const { secureStore, lock, clock } = options;
   let userId: string | null = null;
-  let access: string | null = null;
+  let access: { token: string; expiresAt: number } | null = null;
   let renewing: Promise<string> | null = null;
 
   function forget() {
     userId = null;
     access = null;
+  }
+
+  function keep(token: string) {
+    access = { token, expiresAt: claimsOf(token).exp * SECOND };
   }
 
   function abandon(): never {
@@ -58,7 +62,7 @@ export function createSession(options: SessionOptions) {
         );
         // If this fails the old token stays, and it works until its successor is used.
         await secureStore.write({ ...saved, refreshToken }).catch(() => {});
-        access = accessToken;
+        keep(accessToken);
         return accessToken;
       } catch (error) {
         if (!(error instanceof Refused && error.code === 'refresh_refused')) {
@@ -83,7 +87,7 @@ export function createSession(options: SessionOptions) {
           refreshToken: tokens.refreshToken,
         });
         userId = id;
-        access = tokens.accessToken;
+        keep(tokens.accessToken);
       }),
     /** Ends the session if the secure store no longer holds this user's sign-in. */
     async confirm() {
@@ -101,7 +105,7 @@ export function createSession(options: SessionOptions) {
     end: () =>
       lock('tokens', async () => {
         const saved = await secureStore.read().catch(() => null);
-        await secureStore.clear();
+        await secureStore.clear().catch(() => {});
         forget();
         return saved?.refreshToken;
       }),
@@ -109,10 +113,10 @@ export function createSession(options: SessionOptions) {
     async accessToken(rejected?: string) {
       if (
         access &&
-        access !== rejected &&
-        claimsOf(access).exp * SECOND > clock.now() + RENEW_BEFORE
+        access.token !== rejected &&
+        access.expiresAt > clock.now() + RENEW_BEFORE
       ) {
-        return access;
+        return access.token;
       }
       renewing ??= lock('tokens', renew).finally(() => {
         renewing = null;

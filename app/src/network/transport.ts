@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import { SERVER_TIME_HEADER } from '@congress/core/contract/paths';
 import { SECOND } from '@congress/core/time/zone';
-import { Refused, Unreachable } from './errors';
+import { BadAnswer, Refused, Unreachable } from './errors';
 import type { ServerClock } from './serverClock';
 
 export interface TransportOptions {
@@ -17,7 +17,7 @@ export function parseReply(text: string): unknown {
   try {
     return text ? JSON.parse(text) : undefined;
   } catch {
-    throw new Unreachable('The reply was cut or malformed.');
+    throw new BadAnswer('The reply was cut or malformed.');
   }
 }
 
@@ -39,9 +39,12 @@ export function createTransport(options: TransportOptions) {
     const serverTime = Number(reply?.headers[SERVER_TIME_HEADER]);
     if (!reply || !serverTime || reply.status >= 500) {
       options.onReachable(false);
-      throw new Unreachable();
+      throw serverTime ? new BadAnswer() : new Unreachable();
     }
-    options.clock.learn(serverTime);
+    // A transfer that is given more time may end minutes after the server stamped it.
+    if (!request.timeout) {
+      options.clock.learn(serverTime);
+    }
     options.onReachable(true);
     if (reply.status < 400) {
       return reply.data;
@@ -49,6 +52,6 @@ export function createTransport(options: TransportOptions) {
     const body = parseReply(reply.data) as Partial<Refused> | undefined;
     throw body?.code
       ? new Refused(body.code, reply.status, body.message, body.details)
-      : new Unreachable();
+      : new BadAnswer();
   };
 }

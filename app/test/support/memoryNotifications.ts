@@ -32,7 +32,7 @@ export function memoryNotifications(answer: 'granted' | 'denied' = 'granted') {
       }
     },
     scheduled: async () =>
-      [...system.pending].map(([id, notice]) => ({ id, notice })),
+      [...system.pending.values()].map(notice => ({ notice, isTrusted: true })),
     async schedule(notice) {
       system.calls += 1;
       system.pending.set(notice.id, notice);

@@ -6,12 +6,14 @@ import type { KeyValueStorage } from '../../src/shared/services/storage/types';
 
 const LARGEST_READABLE = 2 * 1024 * 1024;
 
-/** Like Android's, it writes a value over 2 MB and then can't read it. `beforeWrite` may throw. */
+/** Like Android's, it writes a value over 2 MB and then can't read it. The hooks may throw. */
 export function memoryStorage(
   values = new Map<string, string>(),
   beforeWrite: (keys: string[]) => void = () => {},
+  beforeRead: (key: string) => void = () => {},
 ): KeyValueStorage {
   function read(key: string) {
+    beforeRead(key);
     const value = values.get(key) ?? null;
     if (value && Buffer.byteLength(value) > LARGEST_READABLE) {
       throw new Error('Row too big to fit into CursorWindow');

@@ -1,5 +1,5 @@
 import type { AgendaCard } from '../agenda/agenda';
-import { compareText, groupBy } from '../collections';
+import { byId, compareText, groupBy } from '../collections';
 import type { Instant, Zone } from '../programme/model';
 import { roomNameOf, type Programme } from '../programme/programme';
 import { MINUTE } from '../time/zone';
@@ -62,17 +62,20 @@ function itemsOf({ programme, cards }: CongressAgenda) {
   });
 }
 
-/** The reminders that the system should hold now, soonest first. */
+/**
+ * The reminders that the system should hold now, soonest first. One that is due stays until its
+ * entry starts, because an inexact alarm may not have rung yet.
+ */
 export function wantedReminders(
   agendas: readonly CongressAgenda[],
   switches: { sessions: boolean; meetings: boolean },
   now: Instant,
 ): Reminder[] {
-  const due = agendas
+  const coming = agendas
     .flatMap(itemsOf)
     .filter(
       item =>
-        item.startsAt - REMINDER_LEAD > now &&
+        item.startsAt > now &&
         (item.kind === 'meeting' ? switches.meetings : switches.sessions),
     )
     .sort(
@@ -81,34 +84,42 @@ export function wantedReminders(
         compareText(a.title, b.title) ||
         compareText(a.id, b.id),
     );
-  return [...groupBy(due, item => Math.floor(item.startsAt / MINUTE)).values()]
+  const reminders = [
+    ...groupBy(coming, item => Math.floor(item.startsAt / MINUTE)).values(),
+  ]
     .map(items => ({
       at: Math.min(...items.map(item => item.startsAt)) - REMINDER_LEAD,
       items: items as Reminder['items'],
     }))
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MOST_REMINDERS);
+    .sort((a, b) => a.at - b.at);
+  const due = reminders.filter(({ at }) => at <= now);
+  return reminders.slice(0, due.length + MOST_REMINDERS);
 }
 
-/** The fewest calls that turn what the system holds into what is wanted. */
+export interface Held<Notice> {
+  notice: Notice;
+  /** False where the system lists an alarm that it may have dropped or shifted. */
+  isTrusted: boolean;
+}
+
+/** The fewest calls that turn what the system holds into what is wanted. Nothing is set in the past. */
 export function reconcile<Notice extends { id: string; at: Instant }>(
   wanted: readonly Notice[],
-  held: readonly { id: string; notice: Notice | null }[],
+  held: readonly Held<Notice>[],
   now: Instant,
 ) {
-  const wantedIds = new Set(wanted.map(notice => notice.id));
-  const heldAs = new Map(
-    held.map(each => [each.id, JSON.stringify(each.notice)]),
+  const wantedById = byId(wanted);
+  const same = held.filter(
+    ({ notice }) =>
+      JSON.stringify(notice) === JSON.stringify(wantedById.get(notice.id)),
   );
-  // An inexact alarm may be due and not have rung yet.
-  const isRinging = (notice: Notice | null) =>
-    notice && notice.at <= now && now < notice.at + REMINDER_LEAD;
+  const settled = byId(
+    same.flatMap(each => (each.isTrusted ? each.notice : [])),
+  );
+  const schedule = wanted.filter(({ id, at }) => at > now && !settled.has(id));
+  const staying = byId([...same.map(each => each.notice), ...schedule]);
   return {
-    cancel: held
-      .filter(({ id, notice }) => !wantedIds.has(id) && !isRinging(notice))
-      .map(({ id }) => id),
-    schedule: wanted.filter(
-      notice => heldAs.get(notice.id) !== JSON.stringify(notice),
-    ),
+    cancel: held.map(each => each.notice.id).filter(id => !staying.has(id)),
+    schedule,
   };
 }

@@ -22,6 +22,11 @@ export interface DeviceStar extends Star {
 export const isWaiting = ({ status }: DeviceStar) =>
   status === 'tapped' || status === 'stamped';
 
+export const isSameRecord = (a: DeviceStar | undefined, b: DeviceStar) =>
+  a?.status === b.status &&
+  a.changedAt === b.changedAt &&
+  a.starred === b.starred;
+
 /** `now` is the device's estimate of the server's time, and `lastKnown` the last it was told. */
 export function tap(
   starred: boolean,

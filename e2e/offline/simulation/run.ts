@@ -1,178 +1,122 @@
-import assert from 'node:assert/strict';
-import { setImmediate as tick } from 'node:timers/promises';
 import { DAY, MINUTE } from '@congress/core/time/zone';
-import {
-  selectProgramme,
-  selectTexts,
-} from '../../../app/src/shared/redux/programme';
+import { selectCongress } from '../../../app/src/shared/redux/congresses';
 import { selectIsStarred, setStar } from '../../../app/src/shared/redux/stars';
-import {
-  selectSync,
-  selectWaitingCount,
-} from '../../../app/src/shared/redux/sync';
 import { seededRandom, times } from '../../../server/src/demo/random';
 import {
-  headlessDevice,
-  type HeadlessDevice,
-} from '../../support/headlessDevice';
-import { badNetwork, startOf, type World } from './world';
+  checkCaughtUp,
+  checkProgramme,
+  checkStar,
+  type SavedTap,
+} from './checks';
+import { badNetwork, ticks } from './network';
+import { badPhone, type Phone } from './phone';
+import type { World } from './world';
 
 const STEPS = 24;
 
-interface SavedTap {
-  device: HeadlessDevice;
-  id: string;
-  starred: boolean;
-}
+type Action = (phone: Phone) => unknown;
 
-/** The edition that a device shows, which must be the same in every part. */
-function editionOn(device: HeadlessDevice, { sessionIds }: World) {
-  const programme = selectProgramme(device.state());
-  assert.ok(programme, 'The programme is gone.');
-  const texts = selectTexts(device.state());
-  const editions = new Set(
-    sessionIds.flatMap((id, index) => [
-      (programme.sessionById.get(id)!.startsAt - startOf(index, 0)) / MINUTE,
-      Number(programme.talksBySession.get(id)![0]!.title),
-      Number(texts?.[id]),
-    ]),
-  );
-  assert.equal(editions.size, 1, `Mixed editions: ${[...editions]}.`);
-  return [...editions][0]!;
-}
-
-/** The last tap wins. A reset clock hides when its taps were, so its last one may win instead. */
-function allowedOutcomes(taps: SavedTap[], reset: Set<HeadlessDevice>) {
-  const lastTaps = new Map(
-    taps.map(({ device, starred }) => [reset.has(device) && device, starred]),
-  );
-  return taps.length === 0 ? [false] : [...lastTaps.values()];
-}
-
-/** One user's three devices go through a bad day, and must then agree. */
+/** One user's three phones go through a bad day, and must then agree. */
 export async function simulate(world: World, seed: number) {
   const { server, congressId, sessionIds } = world;
   // Neighbouring seeds would begin with nearly the same draws.
   const random = seededRandom(seed * 2_654_435_761);
   const network = badNetwork(world, random);
   const email = `run-${seed}@example.org`;
+  const readsFail = random.chance(0.3);
   const taps: SavedTap[] = [];
-  const reset = new Set<HeadlessDevice>();
-  const killed = new Set<HeadlessDevice>();
-  await server.ticket(congressId, email);
+  const phones: Phone[] = [];
 
-  async function newDevice(skew: number) {
-    const device = await headlessDevice(server, { live: false });
-    device.services.notifications.permission = 'granted';
-    device.faults.request = network.request;
-    device.setClock(server.context.now() + skew);
-    await device.signIn(await server.user(email));
-    await device.open(congressId);
-    await device.flush();
-    device.faults.write = () => {
-      if (network.isBad && random.chance(0.08)) {
-        if (random.chance(0.5)) {
-          killed.add(device);
-          device.kill();
-        }
-        throw new Error('The write failed.');
-      }
-    };
-    return device;
-  }
-
-  async function tap(device: HeadlessDevice) {
+  async function tap(phone: Phone) {
     const id = random.pick(sessionIds);
-    const starred = !selectIsStarred(device.state(), id);
-    if (await device.dispatch(setStar(id, starred))) {
-      taps.push({ device, id, starred });
+    const starred = !selectIsStarred(phone.device.state(), id);
+    const former = taps.findLast(
+      each => each.phone === phone && each.id === id,
+    );
+    // A tap is stamped after the one it replaces, so it inherits that one's doubt.
+    const isDated = phone.knowsTheTime() && former?.isDated !== false;
+    if (await phone.device.dispatch(setStar(id, starred))) {
+      taps.push({ phone, id, starred, isDated });
     }
   }
 
-  const actions: ((device: HeadlessDevice) => unknown)[] = [
+  const openIfClosed = ({ device }: Phone) =>
+    selectCongress(device.state()) || device.open(congressId);
+
+  const actions: Action[] = [
     ...times(4, () => tap),
-    ...times(2, () => (device: HeadlessDevice) => device.goOnline()),
-    device => device.goOffline(),
-    device => device.restart(),
+    ...times(2, (): Action => phone => phone.device.goOnline()),
+    ({ device }) => device.goOffline(),
+    ({ device }) => device.restart(),
     world.publishEdition,
     network.deliverLate,
-    async device => {
-      const syncing = device.sync();
-      for (let wait = random.between(0, 12); wait > 0; wait--) {
-        await tick();
-      }
-      await Promise.all([tap(device), syncing]);
-    },
-    device => {
+    phone =>
+      Promise.all([
+        phone.device.sync(),
+        ticks(random.between(0, 12)).then(() =>
+          random.chance(0.7) ? tap(phone) : world.publishEdition(),
+        ),
+      ]),
+    phone => {
+      const { device } = phone;
       device.goOffline();
       if (random.chance(0.5)) {
         device.setClock(
           random.pick([0, device.now() - DAY, device.now() + DAY]),
         );
-        reset.add(device);
+        phone.wasReset = true;
       }
     },
   ];
 
-  const devices: HeadlessDevice[] = [];
+  /** The dead start again without a network, so that they show only what they had stored. */
+  async function revive() {
+    for (const phone of phones) {
+      while (phone.isDead) {
+        phone.isDead = false;
+        phone.device.goOffline();
+        await phone.device.restart();
+        await network.settle();
+      }
+    }
+  }
+
   try {
-    for (const skew of [0, DAY, -DAY]) {
-      devices.push(await newDevice(skew));
+    await server.ticket(congressId, email);
+    for (const skew of random.shuffled([0, DAY, -DAY])) {
+      const conditions = { world, network, random, email, readsFail };
+      phones.push(await badPhone(conditions, skew));
+    }
+    // The third makes its first download on the bad network.
+    for (const { device } of phones.slice(0, 2)) {
+      await device.open(congressId);
+      await device.flush();
     }
     network.isBad = true;
     for (let step = 0; step < STEPS; step++) {
-      await network.settle();
       server.advanceClock(MINUTE);
-      await random.pick(actions)(random.pick(devices));
+      const phone = random.pick(phones);
+      await openIfClosed(phone);
+      await random.pick(actions)(phone);
+      await phone.device.flush();
       await network.settle();
-      for (const device of killed) {
-        killed.delete(device);
-        device.goOffline();
-        await device.restart();
-      }
-      devices.forEach(device => editionOn(device, world));
+      await revive();
+      phones.forEach(each => checkProgramme(each, world));
     }
 
     network.isBad = false;
-    for (const device of killed) {
-      await device.restart();
-    }
-    for (const device of devices) {
-      await device.goOnline();
+    for (const phone of phones) {
+      await phone.device.goOnline();
+      await openIfClosed(phone);
     }
     await network.deliverLate();
-    for (const device of devices) {
+    for (const { device } of phones) {
       await device.sync();
     }
     await network.settle();
-
-    for (const device of devices) {
-      assert.equal(selectSync(device.state()).failure, null);
-      assert.equal(selectWaitingCount(device.state()), 0);
-      assert.equal(editionOn(device, world), world.edition());
-      const { pending } = device.services.notifications;
-      assert.deepEqual(
-        [...pending.values()].map(({ at }) => at).sort((a, b) => a - b),
-        sessionIds.flatMap((id, index) =>
-          selectIsStarred(device.state(), id)
-            ? startOf(index, world.edition()) - 15 * MINUTE
-            : [],
-        ),
-        'The reminders differ from the wanted set.',
-      );
-    }
-    for (const id of sessionIds) {
-      const outcomes = new Set(
-        devices.map(device => selectIsStarred(device.state(), id)),
-      );
-      assert.equal(outcomes.size, 1, 'The devices disagree.');
-      const allowed = allowedOutcomes(
-        taps.filter(each => each.id === id),
-        reset,
-      );
-      assert.ok(allowed.includes([...outcomes][0]!), 'A saved tap was lost.');
-    }
+    phones.forEach(phone => checkCaughtUp(phone, world));
+    sessionIds.forEach(id => checkStar(id, phones, taps));
   } finally {
-    devices.forEach(device => device.close());
+    phones.forEach(({ device }) => device.close());
   }
 }

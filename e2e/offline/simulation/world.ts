@@ -1,8 +1,7 @@
-import { setImmediate as tick } from 'node:timers/promises';
 import type { AxiosAdapter } from 'axios';
+import { sql } from 'kysely';
 import { HOUR, MINUTE } from '@congress/core/time/zone';
 import { editProgramme } from '../../../server/src/bundle/publish';
-import type { Random } from '../../../server/src/demo/random';
 import { addApi, createFastify } from '../../../server/src/http/server';
 import { seedCongress } from '../../../server/test/support/seedCongress';
 import { startTestServer } from '../../../server/test/support/testServer';
@@ -15,9 +14,18 @@ const TITLES = ['A', 'B', 'C'];
 export const startOf = (index: number, edition: number) =>
   Date.parse('2030-04-06T06:00:00Z') + index * 2 * HOUR + edition * MINUTE;
 
+/** Every third edition cancels the last session, and the next restores it. */
+export const isCancelled = (index: number, edition: number) =>
+  index === TITLES.length - 1 && edition % 3 === 2;
+
 /** The real server, called in-process, with one congress and its organizer. */
 export async function createWorld() {
   const server = await startTestServer({ now: '2027-01-01T00:00:00Z' });
+  const { engine, writer } = server.context.connection;
+  if (engine === 'sqlite') {
+    // Only devices are killed here, so the server needn't wait for its disk.
+    await sql`pragma synchronous = off`.execute(writer);
+  }
   const fastify = createFastify(server.context);
   await addApi(fastify, server.context);
   const { congressId, ids } = await seedCongress(
@@ -69,6 +77,7 @@ export async function createWorld() {
               startsAt: startOf(index, edition),
               endsAt: startOf(index, edition + 60),
               abstract: String(edition),
+              cancelled: isCancelled(index, edition) ? 1 : 0,
             })
             .where('id', '=', id)
             .execute();
@@ -86,57 +95,4 @@ export async function createWorld() {
       await server.close();
     },
   };
-}
-
-/** A network that drops, repeats and delays requests, loses replies, and shows a portal's page. */
-export function badNetwork({ deliver }: World, random: Random) {
-  const late: Parameters<AxiosAdapter>[0][] = [];
-  let underWay = 0;
-
-  const misdeliver: AxiosAdapter = async config => {
-    switch (network.isBad ? random.between(0, 39) : -1) {
-      case 0:
-        throw new Error('Dropped.');
-      case 1:
-        await deliver(config);
-        throw new Error('The reply was lost.');
-      case 2:
-        late.push(config);
-        throw new Error('Timed out.');
-      case 3:
-        late.push(config);
-        return deliver(config);
-      case 4:
-        return {
-          config,
-          status: 200,
-          statusText: '',
-          headers: {},
-          data: '<html>',
-        };
-      case 5: {
-        const reply = await deliver(config);
-        return { ...reply, data: reply.data.slice(0, -3) };
-      }
-      default:
-        return deliver(config);
-    }
-  };
-
-  const network = {
-    isBad: false,
-    request: (config => {
-      underWay++;
-      return misdeliver(config).finally(() => underWay--);
-    }) as AxiosAdapter,
-    async deliverLate() {
-      await Promise.all(late.splice(0).map(deliver));
-    },
-    async settle() {
-      do {
-        await tick();
-      } while (underWay > 0);
-    },
-  };
-  return network;
 }

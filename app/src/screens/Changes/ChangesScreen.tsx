@@ -9,7 +9,7 @@ import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import {
-  changesSeen,
+  markChangesSeen,
   selectChanges,
 } from '../../shared/redux/alerts/changeLog';
 import { selectCongress } from '../../shared/redux/congresses';
@@ -28,7 +28,8 @@ export default function ChangesScreen() {
   useEffect(
     () => () => {
       if (congressId) {
-        dispatch(changesSeen(congressId));
+        // If this can't be saved, the marks come back at the next start.
+        dispatch(markChangesSeen(congressId)).catch(() => {});
       }
     },
     [dispatch, congressId],

@@ -1,6 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { ServerEvent } from '@congress/core/contract/events';
-import type { Programme } from '@congress/core/programme/programme';
 
 /** Every stored congress is in memory, after a start or a sign-in. */
 export const storedDataLoaded = createAction('app/storedDataLoaded');
@@ -8,12 +7,6 @@ export const foregrounded = createAction('app/foregrounded');
 /** A sign-out, or another user's sign-in. Every slice returns to its initial state. */
 export const userCleared = createAction('app/userCleared');
 export const socketEventReceived = createAction<ServerEvent>('socket/event');
-/** A sync stored a new version. `before` is null the first time. */
-export const programmeUpdated = createAction<{
-  congressId: string;
-  before: Programme | null;
-  after: Programme;
-}>('programme/updated');
 /** A tap on this device, before it is saved. */
 export const starTapped = createAction<{
   congressId: string;

@@ -18,7 +18,6 @@ import type { SliceStorage } from './sliceStorage';
 import { socialPersisted, socialReducers } from './social';
 import { starsReducer } from './stars/slice';
 import { syncReducer } from './sync/slice';
-import { venuePersisted, venueReducers } from './venue';
 
 const reducers = {
   session: sessionReducer,
@@ -31,7 +30,6 @@ const reducers = {
   sync: syncReducer,
   ...alertsReducers,
   ...socialReducers,
-  ...venueReducers,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -42,7 +40,6 @@ const PERSISTED: string[] = [
   'congresses',
   ...alertsPersisted,
   ...socialPersisted,
-  ...venuePersisted,
 ];
 const OUTLIVE_THE_USER = ['session', 'preferences'];
 const STATE_VERSION = 1;

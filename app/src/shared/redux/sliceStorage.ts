@@ -1,24 +1,38 @@
+import { createQueueLock } from '../services/lock/queueLock';
 import type { KeyValueStorage } from '../services/storage/types';
-import { failToStore } from './userStorage';
+import { failToStore, isUserKey, OWNER_KEY } from './userStorage';
 
 export type SliceStorage = ReturnType<typeof createSliceStorage>;
 
-/** The storage that redux-persist gets, which makes up for its habits after a failure. */
-export function createSliceStorage(storage: KeyValueStorage) {
+/** The storage that redux-persist gets, which makes up for its habits. */
+export function createSliceStorage(
+  storage: KeyValueStorage,
+  signedInUser: () => string | null,
+) {
   const unread = new Set<string>();
   const unsaved = new Map<string, string>();
+  // redux-persist awaits no write, and a phone may finish two in either order.
+  const inTurn = createQueueLock();
 
-  async function setItem(key: string, value: string) {
-    // After a failed read it would save the initial state over what is stored.
-    if (unread.has(key)) {
-      return;
-    }
-    unsaved.set(key, value);
-    await storage.setItem(key, value).catch(failToStore);
-    if (unsaved.get(key) === value) {
-      unsaved.delete(key);
-    }
+  /** A tab whose user has signed out in another must not put that user's data back. */
+  async function mayWrite(key: string) {
+    const userId = signedInUser();
+    return (
+      !isUserKey(key) ||
+      (userId !== null && userId === (await storage.getItem(OWNER_KEY)))
+    );
   }
+
+  const save = (key: string) =>
+    inTurn(key, async () => {
+      const value = unsaved.get(key);
+      if (value !== undefined && (await mayWrite(key))) {
+        await storage.setItem(key, value);
+        if (unsaved.get(key) === value) {
+          unsaved.delete(key);
+        }
+      }
+    }).catch(failToStore);
 
   return {
     getItem: (key: string) =>
@@ -26,10 +40,21 @@ export function createSliceStorage(storage: KeyValueStorage) {
         unread.add(key);
         return null;
       }),
-    setItem,
+    async setItem(key: string, value: string) {
+      // After a failed read it would save the initial state over what is stored.
+      if (!unread.has(key)) {
+        unsaved.set(key, value);
+        await save(key);
+      }
+    },
     removeItem: (key: string) => storage.removeMany([key]),
     /** It never repeats a failed write by itself. */
-    saveAgain: () =>
-      Promise.all([...unsaved].map(([key, value]) => setItem(key, value))),
+    saveAgain: () => Promise.all([...unsaved.keys()].map(save)),
+    forgetUser() {
+      for (const key of [...unread, ...unsaved.keys()].filter(isUserKey)) {
+        unread.delete(key);
+        unsaved.delete(key);
+      }
+    },
   };
 }

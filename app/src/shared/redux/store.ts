@@ -5,6 +5,7 @@ import { createLiveSocket } from '../../network/liveSocket';
 import { createServerClock } from '../../network/serverClock';
 import { createSession } from '../../network/session';
 import { createTransport } from '../../network/transport';
+import { tabs } from '../services/tabs';
 import { selectServerUrl, sessionEnded } from './account/slices';
 import { alertsExtension } from './alerts';
 import { createCoalescer } from './coalesce';
@@ -13,10 +14,13 @@ import { createRootReducer } from './rootReducer';
 import { createSliceStorage } from './sliceStorage';
 import { socialExtension } from './social';
 import { restore } from './startUp';
-import { listenForSync } from './sync/listeners';
-import { reachabilityChanged, storageFailed } from './sync/slice';
+import { followOtherTabs, listenForSync } from './sync/listeners';
+import {
+  reachabilityChanged,
+  selectOffline,
+  storageFailed,
+} from './sync/slice';
 import type { AppDispatch, Device, RootState, Services } from './types';
-import { venueExtension } from './venue';
 
 function createServices(
   device: Device,
@@ -29,7 +33,11 @@ function createServices(
     serverUrl,
     clock,
     adapter: device.httpAdapter,
-    onReachable: isReachable => dispatch(reachabilityChanged(isReachable)),
+    onReachable(isReachable) {
+      if (selectOffline(getState()) === isReachable) {
+        dispatch(reachabilityChanged(isReachable));
+      }
+    },
   });
   const session = createSession({
     ...device,
@@ -53,7 +61,8 @@ function createServices(
     socket,
     session,
     serverClock: clock,
-    extensions: [alertsExtension, socialExtension, venueExtension],
+    tabs,
+    extensions: [alertsExtension, socialExtension],
     coalesce: createCoalescer(),
   };
 }
@@ -62,7 +71,9 @@ export type AppStore = ReturnType<typeof createAppStore>['store'];
 
 /** Builds the store and reads what the first screen needs. `goOnline` does the rest. */
 export function createAppStore(device: Device) {
-  const sliceStorage = createSliceStorage(device.storage);
+  const sliceStorage = createSliceStorage(device.storage, (): string | null =>
+    services.session.userId(),
+  );
   // The store and its services need each other, so these are completed below.
   const services = { ...device, sliceStorage } as Services;
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
@@ -85,6 +96,7 @@ export function createAppStore(device: Device) {
     createServices(device, store.dispatch, store.getState),
   );
   listenForSync(listeners.startListening);
+  store.dispatch(followOtherTabs());
   services.extensions.forEach(({ listen }) =>
     listen?.(listeners.startListening),
   );

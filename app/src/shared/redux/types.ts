@@ -13,6 +13,7 @@ import type { Lock } from '../services/lock/types';
 import type { SecureStore } from '../services/secureStore/types';
 import type { OpenSocket } from '../services/socket/types';
 import type { KeyValueStorage } from '../services/storage/types';
+import type { Tabs } from '../services/tabs/types';
 import type { AlertsServices } from './alerts';
 import type { OutboxEntry } from './outbox';
 import type { RootState } from './rootReducer';
@@ -40,6 +41,7 @@ export interface Services extends Device {
   session: Session;
   serverClock: ServerClock;
   sliceStorage: SliceStorage;
+  tabs: Tabs;
   extensions: Extension[];
   /** Runs `work` alone. Calls that arrive meanwhile share one further run. */
   coalesce(name: string, work: () => Promise<void>): Promise<void>;
@@ -58,6 +60,8 @@ export type Listen = TypedStartListening<RootState, AppDispatch, Services>;
 export interface Extension {
   /** Run on every sync, for each stored congress, after its programme and stars. */
   syncSteps?: ((congressId: string) => AppThunk<Promise<unknown>>)[];
+  /** Ends every sync, also one that failed halfway. It must not reject. */
+  afterSync?(): AppThunk<Promise<unknown>>;
   listen?(on: Listen): void;
   /** By an entry's kind. `Refused` marks the entry as failed; any other error keeps it queued. */
   senders?: Record<string, (entry: OutboxEntry) => AppThunk<Promise<unknown>>>;

@@ -1,7 +1,12 @@
-import type { KeyValueStorage } from '../services/storage/types';
 import type { Services } from './types';
 
 const USERS = 'user/';
+const SLICES = 'persist:';
+
+/** What goes when the user changes: all but the device's language and server. */
+export const isUserKey = (key: string) =>
+  key.startsWith(USERS) ||
+  (key.startsWith(SLICES) && key !== `${SLICES}preferences`);
 
 /** Whose data the device holds. It goes with the app, unlike the iOS keychain. */
 export const OWNER_KEY = 'owner';
@@ -63,12 +68,4 @@ export function userStorage({ storage, session }: Services) {
     remove: (gone: string[]) =>
       storage.removeMany(gone.map(key => root + key)).catch(failToStore),
   };
-}
-
-export async function eraseUserData(storage: KeyValueStorage) {
-  const keys = await storage.getAllKeys();
-  await storage.removeMany([
-    ...keys.filter(key => key.startsWith(USERS)),
-    OWNER_KEY,
-  ]);
 }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { byId } from '@congress/core/collections';
 import { Refused } from '../../../network/errors';
 import { selectAgenda } from '../agenda';
@@ -27,6 +28,7 @@ export const selectMissingAgendaFiles = createSelector(
       ...byId(owners.flatMap(owner => owner.attachments)).values(),
     ].filter(({ fileId }) => !(fileId in stored));
   },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** One at a time, soonest first. A file that the server refuses doesn't hold up the rest. */

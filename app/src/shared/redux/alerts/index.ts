@@ -1,17 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { Files } from '../../services/files/types';
 import type { Notifications } from '../../services/notifications/types';
-import {
-  foregrounded,
-  programmeUpdated,
-  starTapped,
-  storedDataLoaded,
-} from '../events';
+import { foregrounded, starTapped, storedDataLoaded } from '../events';
 import { syncSucceeded } from '../sync/slice';
 import type { Extension } from '../types';
-import { changeLog } from './changeLog';
+import { changeLog, loadChanges } from './changeLog';
 import { freeSpace, listFiles, storedFiles, storeFloorImages } from './files';
-import { noteChanges } from './noteChanges';
 import { askForNotifications } from './notify';
 import { followAgendas, updateReminders } from './reminders';
 import { notificationSettings, reminderOutcome } from './settings';
@@ -31,17 +25,21 @@ export const alertsReducers = {
 /** The slices that redux-persist keeps. */
 export const alertsPersisted: (keyof typeof alertsReducers)[] = [
   'notificationSettings',
-  'changes',
 ];
 
 export const alertsExtension: Extension = {
-  syncSteps: [updateReminders],
+  // Android stops timers in the background, so `followAgendas` alone could leave a reminder stale.
+  afterSync: updateReminders,
   listen(on) {
     followAgendas(on);
     on({
       matcher: isAnyOf(storedDataLoaded, foregrounded),
       async effect(_action, { dispatch }) {
-        await Promise.all([dispatch(updateReminders()), dispatch(listFiles())]);
+        await Promise.allSettled([
+          dispatch(loadChanges()),
+          dispatch(updateReminders()),
+          dispatch(listFiles()),
+        ]);
       },
     });
     on({
@@ -49,14 +47,6 @@ export const alertsExtension: Extension = {
       async effect({ payload }, { dispatch }) {
         if (payload.starred) {
           await dispatch(askForNotifications());
-        }
-      },
-    });
-    on({
-      actionCreator: programmeUpdated,
-      async effect({ payload: { congressId, before, after } }, { dispatch }) {
-        if (before) {
-          await dispatch(noteChanges(congressId, before, after));
         }
       },
     });

@@ -1,9 +1,10 @@
+import { byId } from '@congress/core/collections';
 import { reconcile, wantedReminders } from '@congress/core/reminders/reminders';
 import { translatorFor } from '../../../language/i18n';
 import type { TimedNotice } from '../../services/notifications/types';
 import { selectLanguage } from '../account/slices';
 import { selectAgendaOf } from '../agenda';
-import { selectCongresses } from '../congresses/slice';
+import { selectCongresses, selectIsAdmitted } from '../congresses/slice';
 import { selectProgrammeOf } from '../programme/slice';
 import type { AppThunk, Listen, RootState } from '../types';
 import { remindersUpdated, selectSwitches } from './settings';
@@ -19,10 +20,21 @@ const selectAgendas = (state: RootState) =>
   });
 
 /** What the system should hold at `now`, given the permission. */
-export const wantedNotices = (state: RootState, now: number): TimedNotice[] =>
-  wantedReminders(selectAgendas(state), selectSwitches(state), now).map(
+function wantedNotices(state: RootState, held: TimedNotice[], now: number) {
+  const switches = selectSwitches(state);
+  // A programme that is damaged, or in an older format, leaves its reminders as they were.
+  const kept = held.filter(
+    ({ kind, at, target: { congressId } }) =>
+      switches[kind] &&
+      at > now &&
+      selectIsAdmitted(state, congressId) &&
+      !selectProgrammeOf(state, congressId),
+  );
+  const fromAgendas = wantedReminders(selectAgendas(state), switches, now).map(
     reminder => reminderNotice(reminder, selectLanguage(state)),
   );
+  return [...byId([...kept, ...fromAgendas]).values()];
+}
 
 export const nameNoticeKinds =
   (): AppThunk<Promise<void>> =>
@@ -47,7 +59,11 @@ export const updateReminders =
         const time = now();
         const { cancel, schedule } = reconcile(
           status.permission === 'granted'
-            ? wantedNotices(getState(), time)
+            ? wantedNotices(
+                getState(),
+                held.map(each => each.notice),
+                time,
+              )
             : [],
           held,
           time,

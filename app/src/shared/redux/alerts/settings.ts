@@ -65,7 +65,8 @@ export function selectReminderState(state: RootState) {
     return failed ? 'failed' : null;
   }
   if (status.permission === 'granted') {
-    return switches.sessions ? status.timing : 'off';
+    const whenOn = status.sessionsBlocked ? 'denied' : status.timing;
+    return switches.sessions ? whenOn : 'off';
   }
   // A browser's "denied" is the user's own answer.
   return status.permission === 'denied' &&

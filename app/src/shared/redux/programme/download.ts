@@ -7,11 +7,11 @@ import {
   type PartInfo,
 } from '@congress/core/programme/parts';
 import { indexProgramme } from '@congress/core/programme/programme';
-import { Refused, Unreachable } from '../../../network/errors';
-import { programmeUpdated } from '../events';
+import { BadAnswer, Refused } from '../../../network/errors';
+import { commitWithChanges } from '../alerts/noteChanges';
 import { downloadProgressed } from '../sync/slice';
 import type { AppThunk } from '../types';
-import { userStorage } from '../userStorage';
+import { userStorage, type UserStorage } from '../userStorage';
 import {
   checkedPart,
   loadOutline,
@@ -31,6 +31,22 @@ const textHashes = (manifest: Manifest) =>
     .map(part => part.hash)
     .join();
 
+const partKeysOf = (congressId: string, { parts }: Manifest) =>
+  parts.map(part => partKey(congressId, part.hash));
+
+/** A first download that was cut has its manifest before all of its texts. */
+async function isWhole(
+  disk: UserStorage,
+  congressId: string,
+  { manifest, needsRepair }: LoadedProgramme,
+) {
+  const stored = new Set(await disk.keys(partKey(congressId)));
+  return (
+    !needsRepair &&
+    partKeysOf(congressId, manifest).every(key => stored.has(key))
+  );
+}
+
 /** Parts first, the manifest last, and old parts go only then: a crash leaves one whole version. */
 const install =
   (congressId: string, manifest: Manifest): AppThunk<Promise<void>> =>
@@ -45,7 +61,7 @@ const install =
       });
       const part = checkedPart(info, text);
       if (!part) {
-        throw new Unreachable('A part of the programme was cut or malformed.');
+        throw new BadAnswer('A part of the programme was cut or malformed.');
       }
       await disk.writeTexts([[partKey(congressId, info.hash), text]]);
       progress.downloaded++;
@@ -75,24 +91,27 @@ const install =
     }
 
     async function commit(loaded: LoadedProgramme) {
-      await disk.write(manifestKey(congressId), {
-        ...manifest,
-        format: PROGRAMME_FORMAT,
-      });
-      if (!disk.isCurrent()) {
-        return;
+      const stored = JSON.stringify({ ...manifest, format: PROGRAMME_FORMAT });
+      async function saveAndShow(entries: [string, string][] = []) {
+        await disk.writeTexts([[manifestKey(congressId), stored], ...entries]);
+        if (disk.isCurrent()) {
+          dispatch(programmeLoaded({ congressId, loaded }));
+        }
       }
-      const shown = getState().programme[congressId];
-      dispatch(programmeLoaded({ congressId, loaded }));
-      if (shown?.manifest.version !== manifest.version) {
-        dispatch(
-          programmeUpdated({
-            congressId,
-            before: shown?.programme ?? null,
-            after: loaded.programme,
-          }),
-        );
-      }
+      const { version } = manifest;
+      await (before && before.manifest.version !== version
+        ? dispatch(
+            commitWithChanges(
+              {
+                congressId,
+                version,
+                before: before.programme,
+                after: loaded.programme,
+              },
+              saveAndShow,
+            ),
+          )
+        : saveAndShow());
     }
 
     const outline = outlineFromParts(await obtain(outlinePartsOf(manifest)));
@@ -101,33 +120,31 @@ const install =
       // With no older version to protect, the list shows while the texts follow.
       await commit({ manifest, programme, texts: null, needsRepair: true });
     }
-    const textParts = await obtain(textPartsOf(manifest));
-    // The same object spares the search from preparing the texts again.
+    // Most updates leave the texts alone, which are megabytes to read and to prepare for search.
     const sameTexts =
       before &&
-      !before.needsRepair &&
       textHashes(before.manifest) === textHashes(manifest) &&
+      (await isWhole(disk, congressId, before)) &&
       before.texts;
-    const texts = sameTexts || textsFromParts(textParts);
+    const texts =
+      sameTexts || textsFromParts(await obtain(textPartsOf(manifest)));
     await commit({ manifest, programme, texts, needsRepair: false });
 
-    const wanted = new Set(
-      manifest.parts.map(part => partKey(congressId, part.hash)),
-    );
+    const wanted = new Set(partKeysOf(congressId, manifest));
     const stored = await disk.keys(partKey(congressId));
     await disk.remove(stored.filter(key => !wanted.has(key)));
   };
 
 export const syncProgramme =
   (congressId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState, { api, lock }) => {
+  (dispatch, getState, services) => {
     async function update() {
       const loaded = getState().programme[congressId];
-      const reply = await api.call('getBundle', {
+      const isUsable =
+        loaded && (await isWhole(userStorage(services), congressId, loaded));
+      const reply = await services.api.call('getBundle', {
         params: { congressId },
-        query: {
-          since: loaded?.needsRepair ? undefined : loaded?.manifest.version,
-        },
+        query: { since: isUsable ? loaded.manifest.version : undefined },
       });
       if (!reply.unchanged) {
         const { version, parts } = reply;
@@ -135,7 +152,7 @@ export const syncProgramme =
       }
     }
 
-    return lock(`programme/${congressId}`, async () => {
+    return services.lock(`programme/${congressId}`, async () => {
       await dispatch(loadOutline(congressId));
       await update().catch((error: unknown) => {
         // The server has replaced a part since it sent the manifest.

@@ -1,4 +1,5 @@
 import {
+  isSameRecord,
   isWaiting,
   mend,
   reconcile,
@@ -8,7 +9,7 @@ import {
 import { toIso } from '@congress/core/time/zone';
 import { isFinalRefusal } from '../../../network/errors';
 import type { AppThunk } from '../types';
-import { changeStars, loadStars } from './records';
+import { changeStars } from './records';
 import type { StoredStar } from './slice';
 
 const fromJson = (star: { starred: boolean; changedAt: string }): Star => ({
@@ -16,15 +17,10 @@ const fromJson = (star: { starred: boolean; changedAt: string }): Star => ({
   changedAt: Date.parse(star.changedAt),
 });
 
-const isSame = (a: DeviceStar | undefined, b: DeviceStar) =>
-  a?.status === b.status &&
-  a.changedAt === b.changedAt &&
-  a.starred === b.starred;
-
 /** Changes a record only if no tap has replaced it since it was read. */
 const replace = (star: StoredStar, next: DeviceStar) =>
   changeStars(star.congressId, [star.id], own =>
-    isSame(own, star) ? next : own,
+    isSameRecord(own, star) ? next : own,
   );
 
 const sendStar =
@@ -49,10 +45,11 @@ const sendStar =
 
 export const sendStars =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { api, serverClock, coalesce }) =>
+  (dispatch, getState, { api, serverClock, coalesce }) =>
     coalesce('sendStars', async () => {
-      const waiting = (await dispatch(loadStars())).filter(isWaiting);
+      const waiting = Object.values(getState().stars.records).filter(isWaiting);
       if (waiting.some(star => star.status === 'tapped')) {
+        // Its reply tells the server's time, which the taps' stamps are mended by.
         await api.call('health');
       }
       const { serverTime } = serverClock.reading();
@@ -80,9 +77,11 @@ export const fetchStars =
     const differing = [...new Set([...remote.keys(), ...ownIds])].filter(
       id => reconcile(records[id], remote.get(id)) !== records[id],
     );
-    await dispatch(
-      changeStars(congressId, differing, (own, id) =>
-        reconcile(own, remote.get(id)),
-      ),
-    );
+    if (differing.length > 0) {
+      await dispatch(
+        changeStars(congressId, differing, (own, id) =>
+          reconcile(own, remote.get(id)),
+        ),
+      );
+    }
   };

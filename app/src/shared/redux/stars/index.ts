@@ -1,7 +1,7 @@
 import { tap } from '@congress/core/stars/merge';
 import { selectOpenId } from '../congresses/slice';
 import { starTapped } from '../events';
-import { noteFailure, storageFailed } from '../sync/slice';
+import { storageFailed } from '../sync/slice';
 import type { AppThunk } from '../types';
 import { sendStars } from './exchange';
 import { changeStars } from './records';
@@ -32,6 +32,7 @@ export const setStar =
     } finally {
       dispatch(tapSettled());
     }
-    dispatch(sendStars()).catch(error => dispatch(noteFailure(error)));
+    // No banner, which would move the list under the finger: the star counts as waiting.
+    dispatch(sendStars()).catch(() => {});
     return true;
   };

@@ -5,14 +5,13 @@ import { starsStored, type StoredStar } from './slice';
 
 const STARS = 'star/';
 
-/** Answers every record on disk, another tab's included. */
+/** Reads every record on disk, another tab's included. */
 export const loadStars =
-  (): AppThunk<Promise<StoredStar[]>> => (dispatch, _getState, services) => {
+  (): AppThunk<Promise<void>> => (dispatch, _getState, services) => {
     const disk = userStorage(services);
     return services.lock(STARS, async () => {
       const stars = await disk.readAll<StoredStar>(STARS);
       dispatch(starsStored(disk.isCurrent() ? stars : []));
-      return stars;
     });
   };
 
@@ -44,6 +43,7 @@ export const changeStars =
       }
       if (writes.length > 0) {
         await disk.writeTexts(writes);
+        services.tabs.tell('stars');
       }
       dispatch(starsStored(disk.isCurrent() ? stars : []));
       return stars;

@@ -1,9 +1,6 @@
-import {
-  createSelector,
-  createSlice,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
-import type { DeviceStar } from '@congress/core/stars/merge';
+import { createAction, createSelector, type Reducer } from '@reduxjs/toolkit';
+import { byId } from '@congress/core/collections';
+import { isSameRecord, type DeviceStar } from '@congress/core/stars/merge';
 import { selectOpenId } from '../congresses/slice';
 import { starTapped } from '../events';
 import type { RootState } from '../types';
@@ -22,29 +19,30 @@ interface StarsState {
   taps: Tap[];
 }
 
-const slice = createSlice({
-  name: 'stars',
-  initialState: { records: {}, taps: [] } as StarsState,
-  reducers: {
-    starsStored(state, { payload }: PayloadAction<StoredStar[]>) {
-      for (const star of payload) {
-        if (JSON.stringify(state.records[star.id]) !== JSON.stringify(star)) {
-          state.records[star.id] = star;
-        }
-      }
-    },
-    tapSettled(state) {
-      state.taps.shift();
-    },
-  },
-  extraReducers: builder =>
-    builder.addCase(starTapped, (state, { payload }) => {
-      state.taps.push(payload);
-    }),
-});
+export const starsStored = createAction<StoredStar[]>('stars/stored');
+export const tapSettled = createAction('stars/tapSettled');
 
-export const starsReducer = slice.reducer;
-export const { starsStored, tapSettled } = slice.actions;
+// Not a createSlice, whose Immer would make a draft of every record at each tap and sync.
+export const starsReducer: Reducer<StarsState> = (
+  state = { records: {}, taps: [] },
+  action,
+) => {
+  if (starTapped.match(action)) {
+    return { ...state, taps: [...state.taps, action.payload] };
+  }
+  if (tapSettled.match(action)) {
+    return { ...state, taps: state.taps.slice(1) };
+  }
+  const changed = starsStored.match(action)
+    ? action.payload.filter(star => !isSameRecord(state.records[star.id], star))
+    : [];
+  return changed.length > 0
+    ? {
+        ...state,
+        records: { ...state.records, ...Object.fromEntries(byId(changed)) },
+      }
+    : state;
+};
 
 const isSameSet = (a: ReadonlySet<string>, b: ReadonlySet<string>) =>
   a.size === b.size && [...a].every(id => b.has(id));

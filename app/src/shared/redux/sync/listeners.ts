@@ -1,14 +1,33 @@
 import { SECOND } from '@congress/core/time/zone';
+import { finishClearing } from '../account/signIn';
+import { selectSignedIn, stateRead } from '../account/slices';
 import { foregrounded, socketEventReceived } from '../events';
 import { sendOutbox } from '../outbox';
 import { fetchStars } from '../stars/exchange';
-import type { Listen } from '../types';
+import { loadStars } from '../stars/records';
+import type { AppThunk, Listen } from '../types';
 import { reconnect, syncNow } from './run';
 
 /** Spreads a whole venue's requests after a change. */
 const LONGEST_DELAY = 3 * SECOND;
 
+export const followOtherTabs =
+  (): AppThunk =>
+  (dispatch, _getState, { tabs }) =>
+    tabs.listen(news =>
+      news === 'user' ? tabs.reload() : dispatch(loadStars()).catch(() => {}),
+    );
+
 export function listenForSync(on: Listen) {
+  on({
+    actionCreator: stateRead,
+    async effect(_action, { dispatch, getState }) {
+      if (!selectSignedIn(getState())) {
+        // A sign-in clears again in any case.
+        await dispatch(finishClearing()).catch(() => {});
+      }
+    },
+  });
   on({
     actionCreator: foregrounded,
     effect: (_action, { dispatch }) => dispatch(reconnect()),

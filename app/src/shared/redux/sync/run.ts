@@ -1,4 +1,4 @@
-import { Unreachable } from '../../../network/errors';
+import { BadAnswer, Unreachable } from '../../../network/errors';
 import { syncProfile } from '../account/profile';
 import {
   refreshCongresses,
@@ -7,7 +7,7 @@ import {
 } from '../congresses/slice';
 import { loadOutbox, sendOutbox } from '../outbox';
 import { syncProgramme } from '../programme/download';
-import { storedCongressIds } from '../programme/load';
+import { loadOutline, loadTexts, storedCongressIds } from '../programme/load';
 import { fetchStars, sendStars } from '../stars/exchange';
 import { loadStars } from '../stars/records';
 import type { AppThunk } from '../types';
@@ -18,10 +18,12 @@ const runSteps =
   (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
     const disk = userStorage(services);
     const failures: unknown[] = [];
-    // One step's trouble, such as a full disk, doesn't hold up the others. No network ends them all.
+    // One step's trouble, such as a full disk or a 5xx, doesn't hold up the others. No network ends them all.
     const attempt = (step: AppThunk<Promise<unknown>>) =>
       dispatch(step).catch((error: unknown) => {
-        if (error instanceof Unreachable || !disk.isCurrent()) {
+        const isSilent =
+          error instanceof Unreachable && !(error instanceof BadAnswer);
+        if (isSilent || !disk.isCurrent()) {
           throw error;
         }
         failures.push(error);
@@ -32,16 +34,20 @@ const runSteps =
     await attempt(loadStars());
     await attempt(loadOutbox());
     await attempt(() => services.sliceStorage.saveAgain());
+    const storedIds = await storedCongressIds(disk);
+    // What couldn't be read at the start gets another try, also offline.
+    for (const id of storedIds) {
+      await attempt(loadOutline(id));
+    }
+    const openId = selectOpenId(getState());
+    await (openId && attempt(loadTexts(openId)));
 
     await dispatch(refreshCongresses());
     await attempt(sendStars());
     await attempt(syncProfile());
-    const ids = [
-      ...new Set([
-        selectOpenId(getState()),
-        ...(await storedCongressIds(disk)),
-      ]),
-    ].filter((id): id is string => selectIsAdmitted(getState(), id));
+    const ids = [...new Set([openId, ...storedIds])].filter(
+      (id): id is string => selectIsAdmitted(getState(), id),
+    );
     for (const id of ids) {
       await attempt(fetchStars(id));
       await attempt(syncProgramme(id));
@@ -75,6 +81,9 @@ export const syncNow =
       await dispatch(runSteps()).catch(
         error => isCurrent() && dispatch(noteFailure(error)),
       );
+      for (const { afterSync } of services.extensions) {
+        await (afterSync && dispatch(afterSync()));
+      }
       dispatch(syncEnded());
     });
 

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isWaiting } from '@congress/core/stars/merge';
+import { selectOpenId } from '../congresses/slice';
 import type { RootState } from '../types';
 import { StorageFailed } from '../userStorage';
 
@@ -73,5 +74,8 @@ export const selectWaitingCount = ({ stars, outbox }: RootState): number =>
   Object.values(stars.records).filter(isWaiting).length +
   outbox.filter(entry => !entry.failure).length;
 
-export const selectRefusedStarCount = ({ stars }: RootState): number =>
-  Object.values(stars.records).filter(star => star.status === 'refused').length;
+export const selectRefusedStarCount = (state: RootState): number =>
+  Object.values(state.stars.records).filter(
+    star =>
+      star.status === 'refused' && star.congressId === selectOpenId(state),
+  ).length;

@@ -50,9 +50,9 @@ function toNotification(notice: Notice, setUnder = ''): Notification {
   };
 }
 
-function noticeIn<Held extends Notice>(notification?: Notification) {
+function noticeIn<Kind extends Notice>(notification?: Notification) {
   const json = notification?.data?.notice;
-  return typeof json === 'string' ? (JSON.parse(json) as Held) : null;
+  return typeof json === 'string' ? (JSON.parse(json) as Kind) : null;
 }
 
 async function status(): Promise<NotificationStatus> {
@@ -62,14 +62,14 @@ async function status(): Promise<NotificationStatus> {
     permission:
       authorizationStatus === AuthorizationStatus.NOT_DETERMINED
         ? 'unasked'
-        : authorizationStatus === AuthorizationStatus.DENIED ||
-            (await notifee.isChannelBlocked('sessions'))
+        : authorizationStatus === AuthorizationStatus.DENIED
           ? 'denied'
           : 'granted',
     timing:
       android.alarm === AndroidNotificationSetting.DISABLED
         ? 'inexact'
         : 'exact',
+    sessionsBlocked: await notifee.isChannelBlocked('sessions'),
   };
 }
 
@@ -130,14 +130,12 @@ export const notifications: Notifications = {
   },
   async scheduled() {
     const current = conditions(await status());
-    return (await notifee.getTriggerNotifications()).map(
-      ({ notification }) => ({
-        id: notification.id ?? '',
-        notice:
-          notification.data?.setUnder === current
-            ? noticeIn<TimedNotice>(notification)
-            : null,
-      }),
+    return (await notifee.getTriggerNotifications()).flatMap(
+      ({ notification }) => {
+        const notice = noticeIn<TimedNotice>(notification);
+        const isTrusted = notification.data?.setUnder === current;
+        return notice ? { notice, isTrusted } : [];
+      },
     );
   },
   async schedule(notice) {

@@ -68,7 +68,7 @@ export const notifications: Notifications = {
   nameKinds: async () => {},
   show,
   scheduled: async () =>
-    [...pending.values()].map(notice => ({ id: notice.id, notice })),
+    [...pending.values()].map(notice => ({ notice, isTrusted: true })),
   async schedule(notice) {
     pending.set(notice.id, notice);
     showWhatIsDue();

@@ -1,3 +1,5 @@
+import type { Held } from '@congress/core/reminders/reminders';
+
 /** Each kind has a switch in Settings and a channel on Android. */
 export const NOTICE_KINDS = [
   'sessions',
@@ -30,6 +32,8 @@ export interface TimedNotice extends Notice {
 export interface NotificationStatus {
   permission: 'granted' | 'denied' | 'unasked' | 'unsupported';
   timing: 'exact' | 'inexact' | 'whileOpen';
+  /** Android lets the user block the sessions' channel alone. */
+  sessionsBlocked?: boolean;
 }
 
 export interface Notifications {
@@ -40,8 +44,7 @@ export interface Notifications {
   /** Names the kinds in the system's settings. Call it before showing or scheduling. */
   nameKinds(names: Record<NoticeKind, string>): Promise<void>;
   show(notice: Notice): Promise<void>;
-  /** What the system holds. `notice` is null where it has to be scheduled again. */
-  scheduled(): Promise<{ id: string; notice: TimedNotice | null }[]>;
+  scheduled(): Promise<Held<TimedNotice>[]>;
   schedule(notice: TimedNotice): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Removes all that is scheduled or on show. */
