@@ -2,7 +2,9 @@ import { files } from '../src/shared/services/files';
 import { NoSpace, STALL_AFTER } from '../src/shared/services/files/types';
 
 const mockDisk = new Map([['/documents/files/old.partial', 3]]);
-let mockReply: { status: number; headers: object; written: number } | 'silent';
+let mockReply:
+  { status: number; headers: object; written: number } | 'silent' | 'cut';
+let mockIsFull = false;
 
 // Like blob-util, this saves whatever body comes, and has no timeout of its own.
 jest.mock('react-native-blob-util', () => {
@@ -18,6 +20,7 @@ jest.mock('react-native-blob-util', () => {
           size: `${mockDisk.get(`${folder}/${filename}`)}`,
         })),
       stat: async path => ({ size: mockDisk.get(path) }),
+      appendFile: async () => mockIsFull && Promise.reject(new Error('ENOSPC')),
       unlink: async path => mockDisk.delete(path),
       mv: async (from, to) =>
         mockDisk.set(to, mockDisk.get(from)!).delete(from),
@@ -27,8 +30,13 @@ jest.mock('react-native-blob-util', () => {
         let cancel;
         const task = new Promise((resolve, reject) => {
           cancel = () => reject(new Error('canceled'));
-          mockDisk.set(path, mockReply === 'silent' ? 1 : mockReply.written);
-          if (mockReply !== 'silent') {
+          mockDisk.set(
+            path,
+            typeof mockReply === 'string' ? 1 : mockReply.written,
+          );
+          if (mockReply === 'cut') {
+            reject(new Error('Download interrupted.'));
+          } else if (mockReply !== 'silent') {
             resolve({ info: () => mockReply });
           }
         });
@@ -59,6 +67,15 @@ test('a file that was written only in part means a full disk', async () => {
   expect(mockDisk.size).toBe(0);
 });
 
+test("Android's interrupted download is a full disk only if the file can't grow", async () => {
+  mockReply = 'cut';
+  await expect(download()).rejects.toThrow('interrupted');
+  mockIsFull = true;
+  await expect(download()).rejects.toBeInstanceOf(NoSpace);
+  mockIsFull = false;
+  expect(mockDisk.size).toBe(0);
+});
+
 test('a stalled download is given up', async () => {
   jest.useFakeTimers();
   mockReply = 'silent';
@@ -73,5 +90,7 @@ test('a whole file is kept outside the cache folder', async () => {
   mockReply = { status: 200, headers, written: 10 };
   expect(await download()).toBe(200);
   expect(await files.list()).toEqual({ slides: 10 });
+  expect(await files.size('slides')).toBe(10);
+  expect(await files.size('poster')).toBeNull();
   expect(await files.uri('slides')).toBe('file:///documents/files/slides');
 });

@@ -1,5 +1,7 @@
 import { NativeModules, Platform } from 'react-native';
 
+jest.mock('react-native-permissions', () => ({}));
+
 // The real notifee, with its validation, over a stand-in for its native module.
 const held = new Map();
 const settings = { authorizationStatus: 1, android: { alarm: 1 } };

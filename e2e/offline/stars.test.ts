@@ -132,11 +132,7 @@ for (const first of ['fast', 'right']) {
         : [right, fast, right]) {
         await device.goOnline();
       }
-      assert.deepEqual(starsOn(fast), starsOn(right));
-      // A clock changed while offline hides when the tap was: the devices can then only agree.
-      if (when === 'before') {
-        assert.deepEqual(starsOn(fast), []);
-      }
+      assert.deepEqual([starsOn(fast), starsOn(right)], [[], []]);
     });
   }
 }

@@ -9,7 +9,9 @@ import { reconnect, syncNow } from '../../app/src/shared/redux/sync';
 import type { AppDispatch } from '../../app/src/shared/redux/types';
 import { createQueueLock } from '../../app/src/shared/services/lock/queueLock';
 import type { OpenSocket } from '../../app/src/shared/services/socket/types';
-import { createAlertsDevice } from '../../app/test/support/alertsDevice';
+import { tabs } from '../../app/src/shared/services/tabs';
+import { memoryFiles } from '../../app/test/support/memoryFiles';
+import { memoryNotifications } from '../../app/test/support/memoryNotifications';
 import {
   memorySecureStore,
   memoryStorage,
@@ -24,6 +26,8 @@ interface Options {
   user?: Tokens;
   /** Opens and syncs this congress. */
   congressId?: string;
+  /** The storage of another tab of the same browser. */
+  disk?: Map<string, string>;
   /** False leaves the socket out, so that only the test starts syncs. */
   live?: boolean;
 }
@@ -46,16 +50,19 @@ const send: AxiosAdapter = config => http({ ...config, proxy: false });
 /** The app's real store in Node, with in-memory services. Its clock starts as the server's. */
 export async function headlessDevice(
   server: TestServer,
-  { user, congressId, live = true }: Options = {},
+  { user, congressId, disk = new Map(), live = true }: Options = {},
 ) {
-  const disk = new Map<string, string>();
   const secureStore = memorySecureStore();
   const faults: Faults = {};
   const sockets = new Set<WebSocket>();
   let skew = 0;
   let isOnline = true;
   const now = () => server.context.now() + skew;
-  const services = { ...createAlertsDevice(now), ...createSocialDevice(now) };
+  const services = {
+    notifications: memoryNotifications(),
+    files: memoryFiles(),
+    ...createSocialDevice(now),
+  };
 
   const openSocket: OpenSocket = (url, protocols, { onFrame, onClose }) => {
     if (!live || !isOnline) {
@@ -103,6 +110,7 @@ export async function headlessDevice(
         },
       },
       lock: createQueueLock(),
+      tabs,
       openSocket,
       now,
       locale: 'en-GB',

@@ -6,6 +6,7 @@ import {
   selectWaitingCount,
 } from '../shared/redux/sync';
 import { useFormat } from '../shared/utils/useFormat';
+import { useMinute } from '../shared/utils/useMinute';
 import { spacing } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
 import { AppText } from './AppText';
@@ -15,12 +16,19 @@ export function LastSync() {
   const format = useFormat();
   const styles = useStyles();
   const lastSyncAt = useAppSelector(state => selectSync(state).lastSyncAt);
-  const waiting = useAppSelector(selectWaitingCount);
+  // Online a change waits for an instant, and counting it would only make the line flicker.
+  const waiting = useAppSelector(state => {
+    const { offline, failure } = selectSync(state);
+    return offline || failure ? selectWaitingCount(state) : 0;
+  });
   const refused = useAppSelector(selectRefusedStarCount);
+  const now = useMinute();
+  const when = (at: number) =>
+    new Date(at).toDateString() === new Date(now).toDateString()
+      ? format.deviceTime(at)
+      : format.deviceDayAndTime(at);
   const facts = [
-    lastSyncAt
-      ? t('sync.last', { time: format.deviceDayAndTime(lastSyncAt) })
-      : t('sync.never'),
+    lastSyncAt ? t('sync.last', { time: when(lastSyncAt) }) : t('sync.never'),
     waiting > 0 && t('sync.waiting', { count: waiting }),
     refused > 0 && t('sync.refused', { count: refused }),
   ];

@@ -8,6 +8,12 @@ import { useFile } from '../shared/utils/useFile';
 import { EmptyState } from './EmptyState';
 import { Loading } from './Loading';
 
+const REASONS = {
+  offline: 'files.whenOnline',
+  noSpace: 'files.noSpace',
+  failed: 'viewer.failed',
+} as const;
+
 /** Shows one of the congress's files once it is on the device, or why it isn't. */
 export function StoredFile({
   fileId,
@@ -24,12 +30,12 @@ export function StoredFile({
   if (uri) {
     return children(uri);
   }
-  return status === 'loading' ? (
+  return status === 'loading' || status === 'ready' ? (
     <Loading />
   ) : (
     <EmptyState
       icon={status === 'offline' ? OfflineIcon : WarningIcon}
-      title={t(status === 'offline' ? 'viewer.offline' : 'viewer.failed')}
+      title={t(REASONS[status])}
       action={{ label: t('common.retry'), onPress: retry }}
     />
   );

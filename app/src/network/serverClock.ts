@@ -1,9 +1,6 @@
-export interface ClockReading {
-  serverTime: number;
-  /** The server's clock minus the device's. */
-  offset: number;
-}
+import type { ClockReading } from '@congress/core/stars/merge';
 
+export type { ClockReading };
 export type ServerClock = ReturnType<typeof createServerClock>;
 
 /** The device's clock, corrected by the server's last known time. */

@@ -8,6 +8,7 @@ export function memoryFiles(send: typeof fetch = fetch) {
       Object.fromEntries(
         [...stored].map(([name, body]) => [name, body.length]),
       ),
+    size: async name => stored.get(name)?.length ?? null,
     async download(name, { url, headers }) {
       const reply = await send(url, { headers });
       const body = Buffer.from(await reply.arrayBuffer());
@@ -20,7 +21,8 @@ export function memoryFiles(send: typeof fetch = fetch) {
       return reply.status;
     },
     uri: async name => `memory:${name}`,
-    base64: async name => stored.get(name)!.toString('base64'),
+    base64: async (name, range) =>
+      stored.get(name)!.toString('base64', ...(range ?? [])),
     async remove(name) {
       stored.delete(name);
     },

@@ -17,6 +17,8 @@ export interface DeviceStar extends Star {
   status: 'tapped' | 'stamped' | 'sent' | 'refused';
   /** The earliest that a `tapped` record can have been made. */
   notBefore?: Instant;
+  /** What the device's own clock showed at a `tapped` record's tap. */
+  shownTime?: Instant;
 }
 
 export const isWaiting = ({ status }: DeviceStar) =>
@@ -27,31 +29,49 @@ export const isSameRecord = (a: DeviceStar | undefined, b: DeviceStar) =>
   a.changedAt === b.changedAt &&
   a.starred === b.starred;
 
-/** `now` is the device's estimate of the server's time, and `lastKnown` the last it was told. */
+/** What the device last learnt of the server's clock. */
+export interface ClockReading {
+  serverTime: Instant;
+  /** The server's clock minus the device's. */
+  offset: number;
+}
+
+/** Stamps a tap with the device's clock, corrected, and always after the record that it replaces. */
 export function tap(
   starred: boolean,
   replaced: DeviceStar | undefined,
-  now: Instant,
-  lastKnown: Instant,
+  shownTime: Instant,
+  { serverTime, offset }: ClockReading,
 ): DeviceStar {
   const afterReplaced = replaced ? replaced.changedAt + 1 : 0;
   return {
     starred,
-    changedAt: Math.max(now, afterReplaced),
+    changedAt: Math.max(shownTime + offset, afterReplaced),
     status: 'tapped',
-    notBefore: Math.max(lastKnown, replaced?.notBefore ?? afterReplaced),
+    notBefore: Math.max(serverTime, replaced?.notBefore ?? afterReplaced),
+    shownTime,
   };
 }
 
-/** Settles a tap's stamp, which a clock reset while offline may have put anywhere. */
-export const mend = (
-  { starred, changedAt, notBefore = 0 }: DeviceStar,
-  serverNow: Instant,
-): DeviceStar => ({
-  starred,
-  changedAt: Math.max(notBefore, Math.min(changedAt, serverNow)),
-  status: 'stamped',
-});
+/**
+ * Settles a tap's stamp by a fresh reading. An impossible stamp means that the clock was reset
+ * while offline. If it is still as wrong as it was at the tap, the new offset dates the tap.
+ */
+export function mend(
+  { starred, changedAt, notBefore = 0, shownTime = NaN }: DeviceStar,
+  { serverTime, offset }: ClockReading,
+): DeviceStar {
+  const nearest = (time: Instant) =>
+    Math.max(notBefore, Math.min(time, serverTime));
+  const possible = [changedAt, shownTime + offset].find(
+    time => time === nearest(time),
+  );
+  return {
+    starred,
+    changedAt: possible ?? nearest(changedAt),
+    status: 'stamped',
+  };
+}
 
 /** What a device keeps on seeing the server's record. Answers `own` itself when nothing changes. */
 export function reconcile(own: DeviceStar | undefined, remote?: Star) {

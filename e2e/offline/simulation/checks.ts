@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { MINUTE } from '@congress/core/time/zone';
-import { selectChanges } from '../../../app/src/shared/redux/alerts/changeLog';
+import { selectChangesOf } from '../../../app/src/shared/redux/alerts/changeLog';
+import { selectCongress } from '../../../app/src/shared/redux/congresses';
 import {
-  selectProgramme,
+  selectProgrammeOf,
   selectTexts,
 } from '../../../app/src/shared/redux/programme';
 import { selectIsStarred } from '../../../app/src/shared/redux/stars';
@@ -22,9 +23,12 @@ export interface SavedTap {
 }
 
 /** At every moment a phone shows one whole edition, and has listed the change that led to it. */
-export function checkProgramme(phone: Phone, { sessionIds }: World) {
+export function checkProgramme(
+  phone: Phone,
+  { congressId, sessionIds }: World,
+) {
   const state = phone.device.state();
-  const programme = selectProgramme(state);
+  const programme = selectProgrammeOf(state, congressId);
   if (!programme) {
     assert.ok(
       phone.firstEdition === null || phone.hadFailedRead,
@@ -34,7 +38,11 @@ export function checkProgramme(phone: Phone, { sessionIds }: World) {
   }
   const abstracts = sessionIds.map(id => selectTexts(state)?.[id]);
   if (abstracts.includes(undefined)) {
-    assert.ok(!phone.hadTexts || phone.hadFailedRead, 'The texts are gone.');
+    // A kill can lose the choice of congress, and only the open one's texts are read.
+    assert.ok(
+      !phone.hadTexts || phone.hadFailedRead || !selectCongress(state),
+      'The texts are gone.',
+    );
   } else {
     phone.hadTexts = true;
   }
@@ -51,7 +59,9 @@ export function checkProgramme(phone: Phone, { sessionIds }: World) {
 
   phone.firstEdition ??= edition;
   if (edition !== phone.firstEdition && !phone.hadFailedRead) {
-    const change = selectChanges(state).find(({ id }) => id === sessionIds[0]);
+    const change = selectChangesOf(state, congressId).find(
+      ({ id }) => id === sessionIds[0],
+    );
     assert.equal(
       change?.after?.startsAt,
       startOf(0, edition),

@@ -40,7 +40,7 @@ export default function ChangesScreen() {
       : [t(change.own ? 'changes.own' : 'changes.others'), change],
   );
   return (
-    <Screen title={t('changes.title')}>
+    <Screen title={t('menu.Changes')}>
       {changes.length === LOG_LENGTH && (
         <Banner message={t('changes.shortened', { length: LOG_LENGTH })} />
       )}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { signOut } from '../../shared/redux/account';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectWaitingCount } from '../../shared/redux/sync';
+import { toast } from '../../shared/services/toast';
 import { NotificationSettings } from './NotificationSettings';
 import { ProfileSettings } from './ProfileSettings';
 import { StorageSettings } from './StorageSettings';
@@ -17,6 +19,7 @@ export default function SettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const waiting = useAppSelector(selectWaitingCount);
+  const [isLeaving, setLeaving] = useState(false);
   async function leave() {
     const confirmed = await confirm({
       title: t('settings.signOut'),
@@ -28,22 +31,25 @@ export default function SettingsScreen() {
       destructive: waiting > 0,
     });
     if (confirmed) {
-      await dispatch(signOut());
+      setLeaving(true);
+      await dispatch(signOut()).catch(() => toast(t('sync.storage')));
+      setLeaving(false);
     }
   }
   return (
     <Screen title={t('settings.title')} scroll>
+      <ProfileSettings />
       <Card>
         <LanguageChoice />
       </Card>
       <NotificationSettings />
-      <ProfileSettings />
       <StorageSettings />
       <PasskeysSection />
       <Button
         kind="secondary"
         testID="sign-out"
         label={t('settings.signOut')}
+        busy={isLeaving}
         onPress={leave}
       />
       <DeleteAccountSection />

@@ -16,7 +16,14 @@ export default function ViewerScreen({ route }: ScreenProps<'Viewer'>) {
   return (
     <Screen title={name}>
       {unreadable ? (
-        <EmptyState icon={WarningIcon} title={t('viewer.unreadable')} />
+        <EmptyState
+          icon={WarningIcon}
+          title={t('viewer.unreadable')}
+          action={{
+            label: t('common.retry'),
+            onPress: () => setUnreadable(false),
+          }}
+        />
       ) : (
         <StoredFile fileId={fileId}>
           {uri => (

@@ -1,9 +1,11 @@
 import { connectivity } from '../services/connectivity';
+import { files } from '../services/files';
 import { lock } from '../services/lock';
+import { notifications } from '../services/notifications';
 import { secureStore } from '../services/secureStore';
 import { openSocket } from '../services/socket';
 import { storage } from '../services/storage';
-import { alertsDevice } from './alerts/device';
+import { tabs } from '../services/tabs';
 import { socialDevice } from './social/device';
 import { createAppStore } from './store';
 
@@ -11,10 +13,12 @@ export const { store, persistor, api } = createAppStore({
   storage,
   secureStore,
   lock,
+  tabs,
   openSocket,
   now: () => Date.now(),
   locale: Intl.DateTimeFormat().resolvedOptions().locale,
   defaultServerUrl: connectivity.defaultServerUrl,
-  ...alertsDevice,
+  notifications,
+  files,
   ...socialDevice,
 });

@@ -10,6 +10,7 @@ export function createSliceStorage(
   signedInUser: () => string | null,
 ) {
   const unread = new Set<string>();
+  const firstRead = new Map<string, string | null>();
   const unsaved = new Map<string, string>();
   // redux-persist awaits no write, and a phone may finish two in either order.
   const inTurn = createQueueLock();
@@ -35,14 +36,19 @@ export function createSliceStorage(
     }).catch(failToStore);
 
   return {
-    getItem: (key: string) =>
-      storage.getItem(key).catch(() => {
+    async getItem(key: string) {
+      const value = await storage.getItem(key).catch(() => {
         unread.add(key);
         return null;
-      }),
+      });
+      firstRead.set(key, value);
+      return value;
+    },
     async setItem(key: string, value: string) {
-      // After a failed read it would save the initial state over what is stored.
-      if (!unread.has(key)) {
+      // At each start it saves what it has just read, or the initial state if that read failed.
+      const isUnchanged = firstRead.get(key) === value;
+      firstRead.delete(key);
+      if (!isUnchanged && !unread.has(key)) {
         unsaved.set(key, value);
         await save(key);
       }
@@ -51,6 +57,7 @@ export function createSliceStorage(
     /** It never repeats a failed write by itself. */
     saveAgain: () => Promise.all([...unsaved.keys()].map(save)),
     forgetUser() {
+      firstRead.clear();
       for (const key of [...unread, ...unsaved.keys()].filter(isUserKey)) {
         unread.delete(key);
         unsaved.delete(key);

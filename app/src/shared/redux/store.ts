@@ -5,7 +5,6 @@ import { createLiveSocket } from '../../network/liveSocket';
 import { createServerClock } from '../../network/serverClock';
 import { createSession } from '../../network/session';
 import { createTransport } from '../../network/transport';
-import { tabs } from '../services/tabs';
 import { selectServerUrl, sessionEnded } from './account/slices';
 import { alertsExtension } from './alerts';
 import { createCoalescer } from './coalesce';
@@ -61,7 +60,6 @@ function createServices(
     socket,
     session,
     serverClock: clock,
-    tabs,
     extensions: [alertsExtension, socialExtension],
     coalesce: createCoalescer(),
   };

@@ -27,6 +27,7 @@ export interface Device extends AlertsServices, SocialServices {
   storage: KeyValueStorage;
   secureStore: SecureStore;
   lock: Lock;
+  tabs: Tabs;
   openSocket: OpenSocket;
   now(): number;
   locale: string;
@@ -41,7 +42,6 @@ export interface Services extends Device {
   session: Session;
   serverClock: ServerClock;
   sliceStorage: SliceStorage;
-  tabs: Tabs;
   extensions: Extension[];
   /** Runs `work` alone. Calls that arrive meanwhile share one further run. */
   coalesce(name: string, work: () => Promise<void>): Promise<void>;

@@ -3,12 +3,20 @@ import { Unreachable } from '../../network/errors';
 import { fileUri, type FileSource } from '../redux/alerts/files';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectOffline } from '../redux/sync';
+import { NoSpace } from '../services/files/types';
 
 interface FileState {
-  status: 'loading' | 'ready' | 'offline' | 'failed';
+  status: 'loading' | 'ready' | 'offline' | 'noSpace' | 'failed';
   uri: string | null;
 }
 const LOADING: FileState = { status: 'loading', uri: null };
+
+function statusAfter(error: unknown) {
+  if (error instanceof NoSpace) {
+    return 'noSpace';
+  }
+  return error instanceof Unreachable ? 'offline' : 'failed';
+}
 
 /** A server file as a local URI, fetched once and kept. It is tried again on reconnect. */
 export function useFile(source: FileSource | null) {
@@ -27,7 +35,7 @@ export function useFile(source: FileSource | null) {
       uri => show({ status: 'ready', uri }),
       error =>
         show({
-          status: error instanceof Unreachable ? 'offline' : 'failed',
+          status: statusAfter(error),
           uri: null,
         }),
     );

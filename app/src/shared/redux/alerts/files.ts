@@ -24,6 +24,9 @@ export const storedFiles = createSlice({
   initialState: {} as Sizes,
   reducers: {
     filesListed: (_state, { payload }: PayloadAction<Sizes>) => payload,
+    fileFound(state, { payload }: PayloadAction<{ id: string; size: number }>) {
+      state[payload.id] = payload.size;
+    },
   },
 });
 
@@ -87,15 +90,16 @@ const download =
 /** Downloads a file unless it is stored. Rejects with `Unreachable`, `Refused` or `NoSpace`. */
 export const storeFile =
   (source: FileSource): AppThunk<Promise<void>> =>
-  (dispatch, getState, { coalesce }) =>
+  (dispatch, _getState, { files, coalesce }) =>
     coalesce(`file/${source.id}`, async () => {
-      const isStored = () => source.id in getState().files;
-      if (!isStored()) {
-        await dispatch(listFiles());
-      }
-      if (!isStored()) {
+      const { id } = source;
+      // The device is asked, not our list: another tab may have freed the file.
+      if ((await files.size(id)) === null) {
         await dispatch(download(source));
-        await dispatch(listFiles());
+      }
+      const size = await files.size(id);
+      if (size !== null) {
+        dispatch(storedFiles.actions.fileFound({ id, size }));
       }
     });
 

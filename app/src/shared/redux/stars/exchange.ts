@@ -52,11 +52,11 @@ export const sendStars =
         // Its reply tells the server's time, which the taps' stamps are mended by.
         await api.call('health');
       }
-      const { serverTime } = serverClock.reading();
+      const reading = serverClock.reading();
       for (const read of waiting) {
         const [star] =
           read.status === 'tapped'
-            ? await dispatch(replace(read, mend(read, serverTime)))
+            ? await dispatch(replace(read, mend(read, reading)))
             : [read];
         if (star?.status === 'stamped') {
           await dispatch(sendStar(star));

@@ -12,18 +12,18 @@ export { selectIsStarred, selectStarredIds, selectStarredIdsOf } from './slice';
 /** Shows at once, and answers whether it was saved. One that wasn't is taken back, with a message. */
 export const setStar =
   (id: string, starred: boolean): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { serverClock }) => {
+  async (dispatch, getState, { serverClock, now }) => {
     const congressId = selectOpenId(getState());
     if (!congressId) {
       return false;
     }
     dispatch(starTapped({ congressId, id, starred }));
-    const now = serverClock.now();
-    const { serverTime } = serverClock.reading();
+    const shownTime = now();
+    const reading = serverClock.reading();
     try {
       await dispatch(
         changeStars(congressId, [id], own =>
-          tap(starred, own, now, serverTime),
+          tap(starred, own, shownTime, reading),
         ),
       );
     } catch {

@@ -1,10 +1,17 @@
 import { SERVER_TIME_HEADER } from '@congress/core/contract/paths';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { NoSpace, STALL_AFTER, type Download, type Files } from './types';
+import {
+  NoSpace,
+  STALL_AFTER,
+  type ByteRange,
+  type Download,
+  type Files,
+} from './types';
 
 const { fs } = BlobUtil;
 const PARTIAL = '.partial';
+const PROBE_BYTES = 64 * 1024;
 
 // Not the cache folder, which the system empties. iOS moves this one at each update.
 const folder = () => `${fs.dirs.DocumentDir}/files`;
@@ -46,6 +53,24 @@ async function fetchTo(path: string, { url, headers }: Download) {
   }
 }
 
+/** On Android blob-util reports a full disk as it does a lost connection. */
+const canGrow = async (path: string) =>
+  !(await fs.exists(path)) ||
+  fs.appendFile(path, ' '.repeat(PROBE_BYTES), 'utf8').then(
+    () => true,
+    () => false,
+  );
+
+let slices = 0;
+
+/** blob-util reads a range only by copying it to a file of its own. */
+async function readRange(name: string, [start, end]: ByteRange) {
+  const slice = pathOf(`slice-${slices++}${PARTIAL}`);
+  await folderIsReady();
+  await fs.slice(pathOf(name), slice, start, end);
+  return fs.readFile(slice, 'base64').finally(() => fs.unlink(slice));
+}
+
 export const files: Files = {
   async list() {
     await folderIsReady();
@@ -55,12 +80,18 @@ export const files: Files = {
         .map(file => [file.filename, Number(file.size)]),
     );
   },
+  size: async name =>
+    (await fs.exists(pathOf(name))) ? (await fs.stat(pathOf(name))).size : null,
   async download(name, request) {
     await folderIsReady();
     // blob-util saves any reply's body, and leaves what it got of a cut one.
     const partial = pathOf(name + PARTIAL);
     try {
-      const { status, headers } = await fetchTo(partial, request);
+      const { status, headers } = await fetchTo(partial, request).catch(
+        async (error: unknown) => {
+          throw (await canGrow(partial)) ? error : new NoSpace();
+        },
+      );
       if (!headers.has(SERVER_TIME_HEADER)) {
         throw new Error("The reply isn't the server's.");
       }
@@ -80,6 +111,7 @@ export const files: Files = {
     }
   },
   uri: async name => `file://${pathOf(name)}`,
-  base64: name => fs.readFile(pathOf(name), 'base64'),
+  base64: (name, range) =>
+    range ? readRange(name, range) : fs.readFile(pathOf(name), 'base64'),
   remove: name => fs.unlink(pathOf(name)),
 };

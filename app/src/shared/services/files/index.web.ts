@@ -76,6 +76,12 @@ export const files: Files = {
     );
     return Object.fromEntries(all.map(({ name, blob }) => [name, blob.size]));
   },
+  async size(name) {
+    const file = await inStore<StoredFile | undefined>('readonly', store =>
+      store.get(name),
+    );
+    return file?.blob.size ?? null;
+  },
   async download(name, request) {
     const { status, blob } = await fetchBlob(request);
     if (status === 200) {
@@ -89,9 +95,9 @@ export const files: Files = {
     objectUrls.set(name, url);
     return url;
   },
-  async base64(name) {
+  async base64(name, range) {
     const reader = new FileReader();
-    reader.readAsDataURL(await read(name));
+    reader.readAsDataURL((await read(name)).slice(...(range ?? [])));
     return new Promise((resolve, reject) => {
       reader.onload = () => resolve(String(reader.result).replace(/^.*,/, ''));
       reader.onerror = () => reject(reader.error);

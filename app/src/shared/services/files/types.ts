@@ -6,6 +6,8 @@ export interface Download {
   headers: Record<string, string>;
 }
 
+export type ByteRange = [start: number, end: number];
+
 /** The device had no room for the file. */
 export class NoSpace extends Error {}
 
@@ -13,6 +15,8 @@ export class NoSpace extends Error {}
 export interface Files {
   /** Each stored file's size in bytes. */
   list(): Promise<Record<string, number>>;
+  /** Null when the file isn't stored. */
+  size(name: string): Promise<number | null>;
   /**
    * Answers the API's HTTP status, and keeps the body only if that is 200. Rejects, keeping
    * nothing, when the reply is cut short or isn't the API's, as with a captive portal's page.
@@ -20,6 +24,7 @@ export interface Files {
   download(name: string, request: Download): Promise<number>;
   /** A URI that an image can show. */
   uri(name: string): Promise<string>;
-  base64(name: string): Promise<string>;
+  /** The whole file, or the bytes from the range's start up to its end. */
+  base64(name: string, range?: ByteRange): Promise<string>;
   remove(name: string): Promise<void>;
 }

@@ -9,7 +9,8 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { openSettings } from 'react-native-permissions';
 import { createTapRelay } from './taps';
 import {
   NOTICE_KINDS,
@@ -108,14 +109,7 @@ export const notifications: Notifications = {
   async requestPermission() {
     await notifee.requestPermission();
   },
-  openSettings(screen) {
-    if (screen === 'alarms') {
-      return notifee.openAlarmPermissionSettings();
-    }
-    return isAndroid()
-      ? notifee.openNotificationSettings()
-      : Linking.openSettings();
-  },
+  openSettings,
   nameKinds: names =>
     notifee.createChannels(
       NOTICE_KINDS.map(id => ({

@@ -12,12 +12,22 @@ const pending = new Map<string, TimedNotice>();
 const onShow = new Map<string, Notification>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+// Absent without HTTPS.
+const serviceWorker = navigator.serviceWorker as
+  ServiceWorkerContainer | undefined;
+// public/notification-taps.js sends these.
+serviceWorker?.addEventListener('message', ({ data }) => {
+  if (data?.type === 'notificationTapped') {
+    taps.report(data.target);
+  }
+});
+
 async function show({ id, title, body, target }: Notice) {
   if (!supported() || Notification.permission !== 'granted') {
     return;
   }
   // The tag makes one notification of the same one from several tabs.
-  const options = { body, tag: id };
+  const options = { body, tag: id, icon: '/app/icon-192.png' };
   try {
     const notification = new Notification(title, options);
     notification.onclick = () => {
@@ -28,8 +38,8 @@ async function show({ id, title, body, target }: Notice) {
     onShow.set(id, notification);
   } catch {
     // Chrome on Android shows notifications only through the service worker.
-    const worker = await navigator.serviceWorker.getRegistration();
-    await worker?.showNotification(title, options);
+    const registration = await serviceWorker?.getRegistration();
+    await registration?.showNotification(title, { ...options, data: target });
   }
 }
 
@@ -80,6 +90,9 @@ export const notifications: Notifications = {
     pending.clear();
     onShow.forEach(notification => notification.close());
     onShow.clear();
+    const registration = await serviceWorker?.getRegistration();
+    const shown = await registration?.getNotifications();
+    shown?.forEach(notification => notification.close());
   },
   onTap: taps.listen,
 };

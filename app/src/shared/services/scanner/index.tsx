@@ -1,5 +1,12 @@
 import { useEffect, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import {
+  openSettings as openSystemSettings,
+  PERMISSIONS,
+  request,
+  RESULTS,
+  type PermissionStatus,
+} from 'react-native-permissions';
 import {
   Camera,
   useCameraDevice,
@@ -7,7 +14,20 @@ import {
 } from 'react-native-vision-camera';
 import type { OpenSettings, QrCameraProps } from './types';
 
-export const openSettings: OpenSettings = () => Linking.openSettings();
+/** Android lists its cameras a moment after the library is first loaded. */
+const LISTED_WITHIN_MS = 5000;
+
+export const openSettings: OpenSettings = () => openSystemSettings();
+
+let asking: Promise<PermissionStatus> | null = null;
+
+/** Android's question sends the app to the background and back, which mounts the camera anew. */
+const askForCamera = () =>
+  (asking ??= request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  ).finally(() => {
+    asking = null;
+  }));
 
 export function QrCamera({ onCode, onFault }: QrCameraProps) {
   const device = useCameraDevice('back');
@@ -18,14 +38,18 @@ export function QrCamera({ onCode, onFault }: QrCameraProps) {
       codes.forEach(({ value }) => value && onCode(value)),
   });
   useEffect(() => {
-    Camera.requestCameraPermission().then(
-      answer => (answer === 'granted' ? setAllowed(true) : onFault('denied')),
+    askForCamera().then(
+      answer =>
+        answer === RESULTS.GRANTED
+          ? setAllowed(true)
+          : onFault(answer === RESULTS.UNAVAILABLE ? 'missing' : 'denied'),
       () => onFault('denied'),
     );
   }, [onFault]);
   useEffect(() => {
     if (allowed && !device) {
-      onFault('missing');
+      const timer = setTimeout(() => onFault('missing'), LISTED_WITHIN_MS);
+      return () => clearTimeout(timer);
     }
   }, [allowed, device, onFault]);
   return allowed && device ? (
