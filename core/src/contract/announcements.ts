@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SOCIAL_LIMITS } from '../social/limits';
+import { clientId } from './chat';
 import { congressParams, id, instant, requiredText } from './fields';
 import type { Routes } from './route';
 
@@ -20,8 +21,14 @@ export const announcementFields = z.object({
   body: requiredText(SOCIAL_LIMITS.announcementBodyLength),
   pinned: z.boolean().optional(),
   push: z.boolean().optional(),
+  clientId: clientId.optional(),
 });
 export type AnnouncementFields = z.infer<typeof announcementFields>;
+
+const announcementChanges = announcementFields
+  .pick({ title: true, body: true, pinned: true })
+  .partial();
+export type AnnouncementChanges = z.infer<typeof announcementChanges>;
 
 const announcementParams = congressParams.extend({ announcementId: id });
 
@@ -38,18 +45,19 @@ export const announcementRoutes = {
     method: 'POST',
     path: '/congresses/:congressId/announcements',
     access: 'organizer',
-    summary: 'Publishes an announcement to every member.',
+    summary:
+      'Publishes an announcement to every member. Repeating a request with the same `clientId` and values publishes nothing more.',
     params: congressParams,
     body: announcementFields,
     response: announcement,
   },
   updateAnnouncement: {
-    method: 'PUT',
+    method: 'PATCH',
     path: '/congresses/:congressId/announcements/:announcementId',
     access: 'organizer',
-    summary: 'Corrects, pins or unpins an announcement, with no new push.',
+    summary: 'Changes the given fields of an announcement, with no new push.',
     params: announcementParams,
-    body: announcementFields.omit({ push: true }),
+    body: announcementChanges,
     response: announcement,
   },
   deleteAnnouncement: {

@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { congressParams, id, instant } from './fields';
+import { congressParams, id, instant, requiredText } from './fields';
 import { person } from './people';
 import type { Routes } from './route';
+
+/** The sender's own name for a write, which makes repeating it harmless. */
+export const clientId = requiredText(100);
 
 export const message = z.object({
   id,

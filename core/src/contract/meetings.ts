@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { SOCIAL_LIMITS } from '../social/limits';
 import { MEETING_DURATIONS, MEETING_STATUSES } from '../social/meetings';
+import { clientId } from './chat';
 import { congressParams, id, instant, requiredText, text } from './fields';
 import { person } from './people';
 import type { Refusals, Routes } from './route';
@@ -29,6 +30,7 @@ export const meetingRequest = congressParams.extend({
   durationMin: z.literal(MEETING_DURATIONS),
   location: requiredText(SOCIAL_LIMITS.locationLength),
   note: text(SOCIAL_LIMITS.noteLength).optional(),
+  clientId: clientId.optional(),
 });
 export type MeetingRequest = z.infer<typeof meetingRequest>;
 
@@ -47,7 +49,8 @@ export const meetingRoutes = {
     method: 'POST',
     path: '/meetings',
     access: 'member',
-    summary: 'Invites a member to a meeting.',
+    summary:
+      'Invites a member to a meeting. Repeating a request with the same `clientId` and values answers the first meeting.',
     body: meetingRequest,
     response: meeting,
   },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { announcement } from './announcements';
-import { message } from './chat';
+import { clientId, message } from './chat';
 import { id, requiredText } from './fields';
 import { meeting } from './meetings';
 import { person } from './people';
@@ -40,7 +40,7 @@ export const socialClientEvents = [
   z.object({
     type: z.literal('message.send'),
     conversationId: id,
-    clientId: requiredText(100),
+    clientId,
     body: requiredText(LIMITS.messageLength),
   }),
   /** The user has read up to this `seq`, or without it everything. */

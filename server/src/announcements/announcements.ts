@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type {
   Announcement,
+  AnnouncementChanges,
   AnnouncementFields,
 } from '@congress/core/contract/announcements';
 import { inReadingOrder } from '@congress/core/social/announcements';
@@ -8,6 +8,7 @@ import { toIso } from '@congress/core/time/zone';
 import type { Transaction } from '../context';
 import { flag } from '../database/columns';
 import type { Db, Tables } from '../database/connection';
+import { idForRequest } from '../derivedId';
 import { found } from '../refusal';
 
 interface Address {
@@ -34,10 +35,11 @@ export async function listAnnouncements(db: Db, congressId: string) {
 export async function postAnnouncement(
   { db, now, emit }: Transaction,
   congressId: string,
-  { title, body, pinned = false, push = false }: AnnouncementFields,
+  request: AnnouncementFields,
 ) {
+  const { title, body, pinned = false, push = false } = request;
   const row = {
-    id: randomUUID(),
+    id: idForRequest(congressId, request),
     congressId,
     title,
     body,
@@ -45,20 +47,40 @@ export async function postAnnouncement(
     push: flag(push),
     publishedAt: now,
   };
-  await db.insertInto('announcements').values(row).execute();
-  const announcement = announcementOf(row);
-  emit({ congressId }, { type: 'announcement.new', congressId, announcement });
+  const inserted = await db
+    .insertInto('announcements')
+    .values(row)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  const announcement = announcementOf(
+    await db
+      .selectFrom('announcements')
+      .selectAll()
+      .where('id', '=', row.id)
+      .executeTakeFirstOrThrow(),
+  );
+  if (inserted) {
+    emit(
+      { congressId },
+      { type: 'announcement.new', congressId, announcement },
+    );
+  }
   return announcement;
 }
 
 export async function updateAnnouncement(
   { db, emit }: Transaction,
   { congressId, announcementId }: Address,
-  { title, body, pinned = false }: AnnouncementFields,
+  { title, body, pinned }: AnnouncementChanges,
 ) {
   const row = await db
     .updateTable('announcements')
-    .set({ title, body, pinned: flag(pinned) })
+    .set(stored => ({
+      title,
+      body,
+      pinned: pinned === undefined ? stored.ref('pinned') : flag(pinned),
+    }))
     .where('id', '=', announcementId)
     .where('congressId', '=', congressId)
     .returningAll()

@@ -3,7 +3,14 @@ import type { ServerEvent } from '@congress/core/contract/events';
 import { SOCIAL_LIMITS } from '@congress/core/social/limits';
 import type { Transaction } from '../context';
 import type { Db } from '../database/connection';
-import { findContact, reach, readPerson, unreachable } from '../people/contact';
+import {
+  findContact,
+  lockPeople,
+  reach,
+  readPerson,
+  unreachable,
+} from '../people/contact';
+import { found } from '../refusal';
 import { messageOf, type Member } from './conversations';
 
 const PAGE = SOCIAL_LIMITS.messagesPerPage;
@@ -38,15 +45,8 @@ export async function storeMessage(
   if (!personId) {
     throw unreachable();
   }
-  const setLastSeq = (step: number) =>
-    db
-      .updateTable('conversations')
-      .set(row => ({ lastSeq: row('lastSeq', '+', step) }))
-      .where('id', '=', conversationId)
-      .returning('lastSeq')
-      .executeTakeFirstOrThrow();
-  // This locks the conversation, so a resend on a new socket sees the first try's outcome.
-  const { lastSeq: seq } = await setLastSeq(1);
+  // A resend on a new socket, a block or an account's deletion comes wholly before or after.
+  await lockPeople(db, userId, personId);
   const type = 'message.new';
 
   const earlier = await db
@@ -55,12 +55,20 @@ export async function storeMessage(
     .where(where => where.and({ senderId: userId, conversationId, clientId }))
     .executeTakeFirst();
   if (earlier) {
-    await setLastSeq(-1);
     const person = await readPerson(db, personId);
     const message = messageOf(earlier);
     return { event: { type, congressId, person, message }, repeated: true };
   }
 
+  const { lastSeq: seq } = found(
+    await db
+      .updateTable('conversations')
+      .set(row => ({ lastSeq: row('lastSeq', '+', 1) }))
+      .where('id', '=', conversationId)
+      .returning('lastSeq')
+      .executeTakeFirst(),
+    'conversation',
+  );
   const pair = { congressId, userId, personId };
   const person = await reach(db, pair, { ongoing: seq > 1 });
   const row = {

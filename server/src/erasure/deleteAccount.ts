@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../context';
 import type { Connection } from '../database/connection';
 import { deleteUpload } from '../files/uploads';
-import { eraseSocialData } from '../people/eraseSocialData';
 import { found } from '../refusal';
 import { revokeTicket } from '../tickets/tickets';
+import { eraseSocialData } from './eraseSocialData';
 
 const CHECKPOINT_TRIES = 20;
 
@@ -49,6 +49,13 @@ async function deleteRows(transaction: Transaction, userId: string) {
     .updateTable('speakers')
     .set({ email: null })
     .where('email', '=', email)
+    .execute();
+  // An event that carries someone's name or words always carries their id.
+  await db
+    .deleteFrom('events')
+    .where(where =>
+      where('userId', '=', userId).or('payload', 'like', `%${userId}%`),
+    )
     .execute();
   emit({ userId }, { type: 'access.changed' });
   return photoId;

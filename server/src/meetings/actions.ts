@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { MeetingRequest } from '@congress/core/contract/meetings';
 import { LIMITS } from '@congress/core/limits';
 import {
@@ -6,13 +5,15 @@ import {
   slotFault,
   slotOf,
   type MeetingAction,
+  type Slot,
 } from '@congress/core/social/meetings';
 import { addDays, calendarDayOf, instantAt } from '@congress/core/time/zone';
 import { zoneOf } from '../congresses/zone';
 import type { Transaction } from '../context';
 import type { Db } from '../database/connection';
 import { takeQuota } from '../database/quotas';
-import { lockPeople, reach } from '../people/contact';
+import { idForRequest } from '../derivedId';
+import { lockPeople, reach, type Pair } from '../people/contact';
 import { found, Refusal } from '../refusal';
 import {
   announceMeeting,
@@ -25,31 +26,27 @@ import {
 
 export const meetingQuotaPrefix = (userId: string) => `meetings:${userId}:`;
 
-export async function requestMeeting(
-  transaction: Transaction,
-  userId: string,
-  request: MeetingRequest,
-) {
-  const { db, now } = transaction;
-  const { congressId, guestId, location, note = '' } = request;
+const inPast = () => new Refusal('meeting_in_past', 'That time has passed.');
+
+async function admitRequest({ db, now }: Transaction, pair: Pair, slot: Slot) {
+  const { congressId, userId } = pair;
   const congress = await db
     .selectFrom('congresses')
     .select(['startDate', 'endDate', 'timezone'])
     .where('id', '=', congressId)
     .executeTakeFirstOrThrow();
   const zone = zoneOf(congress);
-  const slot = slotOf(request);
   const fault = slotFault(slot, { ...congress, zone }, now);
+  if (fault === 'meeting_in_past') {
+    throw inPast();
+  }
   if (fault) {
     throw new Refusal(
       fault,
-      fault === 'meeting_in_past'
-        ? 'That time has passed.'
-        : `A meeting must lie within the congress dates, ${congress.startDate} to ${congress.endDate}.`,
+      `A meeting must lie within the congress dates, ${congress.startDate} to ${congress.endDate}.`,
     );
   }
-  await lockPeople(db, userId, guestId);
-  await reach(db, { congressId, userId, personId: guestId });
+  await reach(db, pair);
 
   const limit = LIMITS.meetingRequestsPerDay;
   const quota = {
@@ -64,9 +61,37 @@ export async function requestMeeting(
       { limit },
     );
   }
+}
 
+const findMeeting = (db: Db, meetingId: string, userId: string) =>
+  db
+    .selectFrom('meetings')
+    .selectAll()
+    .where('id', '=', meetingId)
+    .where(meetingsOf(userId))
+    .executeTakeFirst();
+
+export async function requestMeeting(
+  transaction: Transaction,
+  userId: string,
+  request: MeetingRequest,
+) {
+  const { db } = transaction;
+  const { congressId, guestId, location, note = '' } = request;
+  const id = idForRequest(userId, request);
+  await lockPeople(db, userId, guestId);
+  const earlier = await findMeeting(db, id, userId);
+  if (earlier) {
+    return readMeeting(db, earlier, userId);
+  }
+  const slot = slotOf(request);
+  await admitRequest(
+    transaction,
+    { congressId, userId, personId: guestId },
+    slot,
+  );
   const row: MeetingRow = {
-    id: randomUUID(),
+    id,
     congressId,
     hostId: userId,
     guestId,
@@ -83,15 +108,7 @@ export async function requestMeeting(
 
 /** Another's meeting looks like no meeting at all. */
 export const ownMeeting = async (db: Db, meetingId: string, userId: string) =>
-  found(
-    await db
-      .selectFrom('meetings')
-      .selectAll()
-      .where('id', '=', meetingId)
-      .where(meetingsOf(userId))
-      .executeTakeFirst(),
-    'meeting',
-  );
+  found(await findMeeting(db, meetingId, userId), 'meeting');
 
 async function refuseOverlap(db: Db, row: MeetingRow, userId: string) {
   const overlapping = await db
@@ -119,7 +136,7 @@ export async function actOnMeeting(
   action: MeetingAction,
   { overlapConfirmed = false } = {},
 ) {
-  const { db } = transaction;
+  const { db, now } = transaction;
   const { guestOnly, to } = MEETING_ACTIONS[action];
   if (guestOnly && meeting.guestId !== userId) {
     throw new Refusal('forbidden', `Only the guest can ${action} a meeting.`);
@@ -127,6 +144,9 @@ export async function actOnMeeting(
   await lockPeople(db, userId, counterpartOf(meeting, userId) ?? userId);
   const row = await ownMeeting(db, meeting.id, userId);
   if (action === 'accept' && row.status === 'pending' && row.hostId) {
+    if (row.endsAt <= now) {
+      throw inPast();
+    }
     const pair = { congressId: row.congressId, userId, personId: row.hostId };
     await reach(db, pair, { ongoing: true });
     if (!overlapConfirmed) {

@@ -11,6 +11,7 @@ import type { Db, Tables } from '../database/connection';
 import {
   JOINED_PERSON_COLUMNS,
   joinedPerson,
+  otherThan,
   readPerson,
 } from '../people/contact';
 import { queueMeetingMail } from './mail';
@@ -60,18 +61,7 @@ export async function listMeetings(db: Db, congressId: string, userId: string) {
   const rows = await db
     .selectFrom('meetings')
     .leftJoin('users', join =>
-      join.on(on =>
-        on(
-          'users.id',
-          '=',
-          on
-            .case()
-            .when('hostId', '=', userId)
-            .then(on.ref('guestId'))
-            .else(on.ref('hostId'))
-            .end(),
-        ),
-      ),
+      join.on('users.id', '=', otherThan(userId, 'hostId', 'guestId')),
     )
     .selectAll('meetings')
     .select(JOINED_PERSON_COLUMNS)

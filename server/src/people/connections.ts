@@ -3,7 +3,13 @@ import type { ConnectionState } from '@congress/core/contract/people';
 import type { Transaction } from '../context';
 import type { Db, Tables } from '../database/connection';
 import { found } from '../refusal';
-import { lockPeople, PERSON_COLUMNS, reach, type Pair } from './contact';
+import {
+  lockPeople,
+  otherThan,
+  PERSON_COLUMNS,
+  reach,
+  type Pair,
+} from './contact';
 
 type Connection = Tables['connections'];
 
@@ -56,18 +62,7 @@ export async function listConnections(
   const rows = await db
     .selectFrom('connections')
     .innerJoin('users', join =>
-      join.on(on =>
-        on(
-          'users.id',
-          '=',
-          on
-            .case()
-            .when('fromId', '=', userId)
-            .then(on.ref('toId'))
-            .else(on.ref('fromId'))
-            .end(),
-        ),
-      ),
+      join.on('users.id', '=', otherThan(userId, 'fromId', 'toId')),
     )
     .innerJoin('tickets', join =>
       join

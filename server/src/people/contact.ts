@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Person } from '@congress/core/contract/people';
 import type { Db } from '../database/connection';
 import { Refusal } from '../refusal';
@@ -38,6 +39,10 @@ export const joinedPerson = (row: {
         affiliation: row.affiliation ?? '',
         photoId: row.photoId,
       };
+
+/** Of a row's two user columns, the one that isn't the user. */
+export const otherThan = (userId: string, first: string, second: string) =>
+  sql<string>`case when ${sql.ref(first)} = ${userId} then ${sql.ref(second)} else ${sql.ref(first)} end`;
 
 export const readPerson = (db: Db, userId: string) =>
   db

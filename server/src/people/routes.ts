@@ -15,7 +15,9 @@ import { searchPeople } from './search';
 export const peopleFeature: Feature = ({ context, route }) => {
   const { db, write } = context;
 
-  route('searchPeople', ({ userId, query }) => searchPeople(db, userId, query));
+  route('searchPeople', ({ userId, query }) =>
+    searchPeople(context, userId, query),
+  );
   route('getPerson', ({ userId, params }) =>
     readPersonProfile(db, { ...params, userId }),
   );

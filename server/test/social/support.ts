@@ -1,6 +1,11 @@
 import type { Role } from '@congress/core/people';
+import { revokeTicket } from '../../src/tickets/tickets';
 import { seedCongress } from '../support/seedCongress';
 import { startTestServer, type TestUser } from '../support/testServer';
+
+export const on = (meeting: { id: string }) => ({
+  params: { meetingId: meeting.id },
+});
 
 /** A server whose clock stands the day before a two-day congress in Vienna. */
 export async function startCongress() {
@@ -43,5 +48,24 @@ export async function startCongress() {
       socket.send({ type: 'message.send', conversationId: id, clientId, body });
     return { ...socket, id, say };
   }
-  return { server, congressId, ids, member, invite, chat };
+  async function revoke(user: TestUser, id = congressId) {
+    const { congresses } = await user.call('listCongresses');
+    const { ticket } = congresses.find(each => each.id === id)!;
+    await server.context.write(transaction =>
+      revokeTicket(transaction, id, ticket.id),
+    );
+  }
+  return {
+    revoke,
+    server,
+    congressId,
+    ids,
+    member,
+    invite,
+    chat,
+    two: async () => [await member('Ana'), await member('Ben')] as const,
+    about: (person: TestUser) => ({
+      params: { congressId, personId: person.id },
+    }),
+  };
 }

@@ -79,7 +79,7 @@ function Published({ id, congressId, title, body, pinned }: Announcement) {
     mutationFn: (value: boolean) =>
       api.call('updateAnnouncement', {
         params,
-        body: { title, body, pinned: value },
+        body: { pinned: value },
       }),
     onSuccess: changed =>
       dispatch(announcementsUpdated({ congressId, announcements: [changed] })),

@@ -3,8 +3,8 @@ import type { Transaction } from '../context';
 import { meetingQuotaPrefix } from '../meetings/actions';
 import { mailIdPrefix } from '../meetings/mail';
 import { announceMeeting } from '../meetings/meetings';
-import { tellContactsChanged } from './connections';
-import { lockPeople } from './contact';
+import { tellContactsChanged } from '../people/connections';
+import { lockPeople } from '../people/contact';
 
 /** Answers the other sides. Each keeps the meeting, with no name and none of the user's words. */
 async function leaveMeetings(transaction: Transaction, userId: string) {
@@ -62,7 +62,7 @@ async function leaveConversations({ db }: Transaction, userId: string) {
 
 /**
  * Takes a user out of meetings, chats, connections, blocks and devices, and out of the
- * stored events and waiting mail that name them. Runs before their account's row is deleted.
+ * waiting mail that names them. Runs before their account's row is deleted.
  */
 export async function eraseSocialData(
   transaction: Transaction,
@@ -97,13 +97,6 @@ export async function eraseSocialData(
         'in',
         where.selectFrom('users').select('email').where('id', '=', userId),
       ),
-    )
-    .execute();
-  // An event that carries someone's name or words always carries their id.
-  await db
-    .deleteFrom('events')
-    .where(where =>
-      where('userId', '=', userId).or('payload', 'like', `%${userId}%`),
     )
     .execute();
   tellContactsChanged(
