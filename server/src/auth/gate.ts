@@ -1,6 +1,7 @@
 import type { Ticket } from '@congress/core/contract/congresses';
 import { cached } from '../cached';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import { Refusal } from '../refusal';
 import { accessTokenReader, type Bearer } from './tokens';
 
@@ -15,17 +16,21 @@ const unauthorized = () =>
     'Sign in first: the access token is missing, wrong or expired.',
   );
 
+/** No row means no account. */
+const ticketsOfAccount = prepared((db, userId: string) =>
+  db
+    .selectFrom('users')
+    .leftJoin('tickets', 'tickets.userId', 'users.id')
+    .select(['tickets.congressId', 'tickets.role', 'tickets.status'])
+    .where('users.id', '=', userId),
+);
+
 /** Decides who is calling and what they may enter. `access.changed` clears its memory in every process. */
 export function createGate(context: Context) {
   const bearers = cached(accessTokenReader(context), { max: REMEMBERED });
   const memberships = cached(
     async userId => {
-      const rows = await context.db
-        .selectFrom('users')
-        .leftJoin('tickets', 'tickets.userId', 'users.id')
-        .select(['tickets.congressId', 'tickets.role', 'tickets.status'])
-        .where('users.id', '=', userId)
-        .execute();
+      const rows = await ticketsOfAccount(context.db, userId);
       return rows.length === 0
         ? null
         : rows.filter((row): row is Membership => row.congressId !== null);

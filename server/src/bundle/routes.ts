@@ -1,21 +1,12 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-import type { FastifyReply } from 'fastify';
+import { gzipSync } from 'node:zlib';
 import { cached } from '../cached';
 import type { Feature } from '../http/feature';
+import { sendGzippedJson } from '../http/gzippedJson';
 import { found } from '../refusal';
 
 /** Short, so that a command's import shows at once, before its event is polled. */
 const MANIFEST_TTL_MS = 50;
 const PARTS_IN_MEMORY = 400;
-
-function sendGzippedJson(reply: FastifyReply, gzipped: Buffer) {
-  reply
-    .type('application/json; charset=utf-8')
-    .header('vary', 'accept-encoding');
-  return reply.request.headers['accept-encoding']?.includes('gzip')
-    ? reply.header('content-encoding', 'gzip').send(gzipped)
-    : reply.send(gunzipSync(gzipped));
-}
 
 export const bundleFeature: Feature = ({ context: { db, events }, route }) => {
   const manifests = cached(

@@ -1,44 +1,45 @@
+import { groupBy } from '@congress/core/collections';
+import { prepared } from '../database/prepared';
 import type { Feature } from '../http/feature';
 import { found } from '../refusal';
 
+/** A row for each ticket, repeated for each faculty entry that is linked to its holder. */
+const ticketsOf = prepared((db, userId: string) =>
+  db
+    .selectFrom('tickets')
+    .innerJoin('congresses', 'congresses.id', 'tickets.congressId')
+    .leftJoin('speakers', 'speakers.email', 'tickets.email')
+    .select([
+      'tickets.id',
+      'tickets.congressId',
+      'type',
+      'role',
+      'code',
+      'status',
+      'congresses.name',
+      'startDate',
+      'endDate',
+      'timezone',
+      'programmeVersion',
+      'speakers.id as speakerId',
+      'speakers.congressId as speaksAt',
+    ])
+    .where('userId', '=', userId)
+    .orderBy('startDate', 'desc')
+    .orderBy('congresses.createdAt', 'desc'),
+);
+
 export const congressFeature: Feature = ({ context: { db }, route }) => {
   route('listCongresses', async ({ userId }) => {
-    const rows = await db
-      .selectFrom('tickets')
-      .innerJoin('congresses', 'congresses.id', 'tickets.congressId')
-      .select([
-        'tickets.id',
-        'congressId',
-        'email',
-        'type',
-        'role',
-        'code',
-        'status',
-        'name',
-        'startDate',
-        'endDate',
-        'timezone',
-        'programmeVersion',
-      ])
-      .where('userId', '=', userId)
-      .orderBy('startDate', 'desc')
-      .orderBy('congresses.createdAt', 'desc')
-      .execute();
-    const speakers = rows[0]
-      ? await db
-          .selectFrom('speakers')
-          .select(['id', 'congressId'])
-          .where('email', '=', rows[0].email)
-          .execute()
-      : [];
+    const tickets = groupBy(await ticketsOf(db, userId), row => row.congressId);
     return {
-      congresses: rows.map(row => ({
-        ...row,
-        id: row.congressId,
-        ticket: row,
-        speakerIds: speakers
-          .filter(speaker => speaker.congressId === row.congressId)
-          .map(speaker => speaker.id),
+      congresses: [...tickets].map(([id, rows]) => ({
+        ...rows[0]!,
+        id,
+        ticket: rows[0]!,
+        speakerIds: rows.flatMap(({ speakerId, speaksAt }) =>
+          speakerId && speaksAt === id ? speakerId : [],
+        ),
       })),
     };
   });

@@ -1,4 +1,5 @@
 import { IANAZone } from 'luxon';
+import { LRUCache } from 'lru-cache';
 import type { Zone } from '@congress/core/programme/model';
 import { DAY, midnightUtc, MINUTE } from '@congress/core/time/zone';
 import type { CongressFields } from './congresses';
@@ -6,12 +7,9 @@ import type { CongressFields } from './congresses';
 const MARGIN = 370 * DAY;
 const STEP = 7 * DAY;
 
-/** The zone's offsets from a year before the congress to a year after it. */
-export function zoneOf({
-  timezone,
-  startDate,
-  endDate,
-}: Omit<CongressFields, 'name'>): Zone {
+type Stay = Omit<CongressFields, 'name'>;
+
+function readOffsets({ timezone, startDate, endDate }: Stay): Zone {
   const rules = IANAZone.create(timezone);
   const offsetAt = (instant: number) => rules.offset(instant) * MINUTE;
   const from = midnightUtc(startDate) - MARGIN;
@@ -36,3 +34,14 @@ export function zoneOf({
   }
   return zone;
 }
+
+const known = new LRUCache<string, Zone, Stay>({
+  max: 100,
+  memoMethod: (_key, _stale, { context }) => readOffsets(context),
+});
+
+/** The zone's offsets from a year before the congress to a year after it. Callers share the answer. */
+export const zoneOf = (stay: Stay) =>
+  known.memo(`${stay.timezone} ${stay.startDate} ${stay.endDate}`, {
+    context: stay,
+  });

@@ -15,6 +15,7 @@ import type { Connection, Tables } from './connection';
 
 export const SQLITE_FILE = 'congress.sqlite';
 const LOCK_WAIT_MS = 120_000;
+const LOG_BYTES_KEPT = 16 * 2 ** 20;
 
 /** Takes the write lock up front, and waits for another process's without stalling this one. */
 class WaitingDriver extends SqliteDriver {
@@ -66,6 +67,8 @@ export function connectSqlite(dataDir: string): Connection {
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
+    // Or the log would stay as large as the largest import.
+    `journal_size_limit = ${LOG_BYTES_KEPT}`,
     'secure_delete = ON',
     'busy_timeout = 0',
   ]) {

@@ -37,14 +37,7 @@ declare module 'fastify' {
 const congressIdIn = (input: unknown) =>
   (input as { congressId?: string } | undefined)?.congressId;
 
-const schemaOf = (
-  { summary, access, params, query, body, response }: Route,
-  operationId: string,
-) => ({
-  summary,
-  operationId,
-  description: `Access: ${access}.`,
-  security: access === 'public' ? [] : [{ bearer: [] }],
+const schemaOf = ({ params, query, body, response }: Route) => ({
   ...(params && { params }),
   ...(query && { querystring: query }),
   ...(body && { body }),
@@ -86,7 +79,7 @@ export function createRouter(fastify: FastifyInstance, gate: Gate) {
     fastify.route({
       method: definition.method,
       url: definition.path,
-      schema: schemaOf(definition, name),
+      schema: schemaOf(definition),
       onRequest: access === 'public' ? [] : guard,
       async handler(request, reply) {
         const { params, query, body, userId } = request;

@@ -2,14 +2,11 @@ import type { AddressInfo } from 'node:net';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
-import {
   SERVER_TIME_HEADER,
   SOCKET_PROTOCOL,
 } from '@congress/core/contract/paths';
 import { LIMITS } from '@congress/core/limits';
+import { HOUR, MINUTE } from '@congress/core/time/zone';
 import { createGate } from '../auth/gate';
 import type { Context } from '../context';
 import { createMailer } from '../mail/mailer';
@@ -19,10 +16,13 @@ import { createBackground } from './background';
 import { answerError } from './errors';
 import { FEATURES } from './features';
 import { createRouter } from './router';
+import { checkSchemas } from './schemas';
 import { serveWebApp } from './webApp';
 
 /** How long requests under way may take to finish at shutdown. */
 const SHUTDOWN_GRACE_MS = 3000;
+/** A whole venue connects at once after a change. Those who don't fit in this queue wait for seconds. */
+const CONNECTIONS_WAITING = 65_535;
 
 export function createFastify({ settings }: Context) {
   return Fastify({
@@ -33,13 +33,15 @@ export function createFastify({ settings }: Context) {
       },
     },
     bodyLimit: LIMITS.jsonBodyBytes,
+    // These end a transfer that has stalled, and an upload that only trickles.
+    connectionTimeout: 3 * MINUTE,
+    requestTimeout: HOUR,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
   });
 }
 
 export async function addApi(fastify: FastifyInstance, context: Context) {
-  fastify.setValidatorCompiler(validatorCompiler);
-  fastify.setSerializerCompiler(serializerCompiler);
+  checkSchemas(fastify);
   fastify.setErrorHandler(answerError);
   fastify.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is no such route.');
@@ -52,7 +54,11 @@ export async function addApi(fastify: FastifyInstance, context: Context) {
     done();
   });
   await fastify.register(websocket, {
+    // ws has closed the socket by then, and a client's broken frame is no fault of ours.
+    errorHandler: () => {},
     options: {
+      // One frame a turn of the event loop, so that a flood on one socket can't hold the others up.
+      allowSynchronousEvents: false,
       maxPayload: LIMITS.socketFrameBytes,
       handleProtocols: offered =>
         offered.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
@@ -113,7 +119,7 @@ export async function startServer(
     await serveWebApp(fastify, webRoot);
   }
   await fastify
-    .listen({ port, host })
+    .listen({ port, host, backlog: CONNECTIONS_WAITING })
     .catch(async (error: NodeJS.ErrnoException) => {
       await fastify.close();
       throw explainListenError(error, host, port);

@@ -9,12 +9,8 @@ const SELF = "'self'";
 /** Serves the app's web build from `root`. */
 export async function serveWebApp(fastify: FastifyInstance, root: string) {
   const prefix = WEB_APP_PATH.slice(0, -1);
-  fastify.get('/', { schema: { hide: true } }, (_request, reply) =>
-    reply.redirect(WEB_APP_PATH),
-  );
-  fastify.get(prefix, { schema: { hide: true } }, (_request, reply) =>
-    reply.redirect(WEB_APP_PATH),
-  );
+  fastify.get('/', (_request, reply) => reply.redirect(WEB_APP_PATH));
+  fastify.get(prefix, (_request, reply) => reply.redirect(WEB_APP_PATH));
   await fastify.register(
     async scope => {
       await scope.register(helmet, {

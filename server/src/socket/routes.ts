@@ -10,19 +10,15 @@ import type { Feature } from '../http/feature';
 const SILENCE_LIMIT = 75 * SECOND;
 
 export const socketFeature: Feature = ({ fastify, hub, context, every }) => {
-  fastify.get(
-    SOCKET_PATH,
-    { websocket: true, schema: { hide: true } },
-    (socket, { headers }) => {
-      const offered = headers['sec-websocket-protocol']
-        ?.split(/\s*,\s*/)
-        .find(protocol => protocol !== SOCKET_PROTOCOL);
-      hub.accept(
-        socket,
-        offered ?? headers.authorization?.replace(/^Bearer /i, ''),
-      );
-    },
-  );
+  fastify.get(SOCKET_PATH, { websocket: true }, (socket, { headers }) => {
+    const offered = headers['sec-websocket-protocol']
+      ?.split(/\s*,\s*/)
+      .find(protocol => protocol !== SOCKET_PROTOCOL);
+    hub.accept(
+      socket,
+      offered ?? headers.authorization?.replace(/^Bearer /i, ''),
+    );
+  });
 
   hub.on('ping', (_event, { reply }) => reply({ type: 'pong' }));
 

@@ -1,6 +1,7 @@
 import { beats, type Star } from '@congress/core/stars/merge';
 import { MINUTE, toIso } from '@congress/core/time/zone';
 import { flag } from '../database/columns';
+import { prepared } from '../database/prepared';
 import type { Feature } from '../http/feature';
 import { found } from '../refusal';
 
@@ -18,25 +19,28 @@ const asJson = (id: string, { starred, changedAt }: Star) => ({
   changedAt: toIso(changedAt),
 });
 
-export const starFeature: Feature = ({ context, route, gate }) => {
-  async function congressOf(id: string) {
-    const lookIn = (table: 'sessions' | 'talks') =>
-      context.db
-        .selectFrom(table)
-        .select('congressId')
-        .where('id', '=', id)
-        .executeTakeFirst();
-    const entry = (await lookIn('sessions')) ?? (await lookIn('talks'));
-    return found(entry, 'session or talk').congressId;
-  }
+const starsOf = prepared((db, userId: string, congressId: string) =>
+  db
+    .selectFrom('stars')
+    .select(['itemId', 'starred', 'changedAt'])
+    .where(row => row.and({ userId, congressId })),
+);
 
+const congressOfEntry = prepared((db, id: string) => {
+  const lookIn = (table: 'sessions' | 'talks') =>
+    db.selectFrom(table).select('congressId').where('id', '=', id);
+  return lookIn('sessions').unionAll(lookIn('talks'));
+});
+
+export const starFeature: Feature = ({ context, route, gate }) => {
   async function change(
     userId: string,
     itemId: string,
     starred: boolean,
     stamp: string | undefined,
   ) {
-    const congressId = await congressOf(itemId);
+    const [entry] = await congressOfEntry(context.db, itemId);
+    const { congressId } = found(entry, 'session or talk');
     await gate.admit(userId, congressId);
     return context.write(async ({ db, now, emit }) => {
       const claimed = stamp ? Date.parse(stamp) : Infinity;
@@ -78,12 +82,7 @@ export const starFeature: Feature = ({ context, route, gate }) => {
     change(userId, params.id, false, query.changedAt),
   );
   route('listStars', async ({ userId, params }) => {
-    const rows = await context.db
-      .selectFrom('stars')
-      .select(['itemId', 'starred', 'changedAt'])
-      .where('userId', '=', userId)
-      .where('congressId', '=', params.congressId)
-      .execute();
+    const rows = await starsOf(context.db, userId, params.congressId);
     return { stars: rows.map(row => asJson(row.itemId, fromRow(row))) };
   });
 };
