@@ -64,6 +64,7 @@ export default defineConfig({
       workbox: {
         globPatterns: ['**/*.{html,js,mjs,css,woff2,png}'],
         clientsClaim: true,
+        importScripts: ['notification-taps.js'],
         maximumFileSizeToCacheInBytes: 5_000_000,
       },
     }),
