@@ -1,10 +1,10 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { Colors } from '../styles/colors';
 import { fonts, textScale } from '../styles/fonts';
-import { useColors } from '../styles/theme';
+import { makeStyles } from '../styles/theme';
 
 export interface AppTextProps extends TextProps {
-  size?: 12 | 14 | 16 | 18 | 20 | 24;
+  size?: keyof typeof sizes;
   weight?: keyof typeof fonts;
   color?: keyof Colors;
   center?: boolean;
@@ -18,13 +18,32 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const fontSize = size * textScale;
-  const look = {
-    ...fonts[weight],
-    fontSize,
-    lineHeight: Math.round(fontSize * 1.35),
-    color: useColors()[color],
-    textAlign: center ? ('center' as const) : undefined,
-  };
-  return <Text {...props} style={[look, style]} />;
+  const ink = useInks()[color];
+  return (
+    <Text
+      {...props}
+      style={[sizes[size], faces[weight], ink, center && faces.center, style]}
+    />
+  );
 }
+
+const sized = (points: number): TextStyle => ({
+  fontSize: points * textScale,
+  lineHeight: Math.round(points * textScale * 1.35),
+});
+
+// Sheets, not inline styles, which a browser would have to work out for each text.
+const sizes = StyleSheet.create({
+  12: sized(12),
+  14: sized(14),
+  16: sized(16),
+  18: sized(18),
+  20: sized(20),
+  24: sized(24),
+});
+const faces = StyleSheet.create({ ...fonts, center: { textAlign: 'center' } });
+const useInks = makeStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

@@ -6,6 +6,7 @@ import {
 import { useEffect, useMemo, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import type { Speaker } from '@congress/core/programme/model';
+import { useSettled } from '../shared/utils/useSettled';
 import { spacing } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
 import { AppText } from './AppText';
@@ -29,9 +30,11 @@ function Item({ item }: { item: ListItem }) {
       </AppText>
     );
   }
+  if (item.kind === 'entry') {
+    return <EntryRow {...item.row} style={styles.item} />;
+  }
   return (
     <View style={styles.item}>
-      {item.kind === 'entry' && <EntryRow {...item.row} />}
       {item.kind === 'speaker' && <SpeakerRow speaker={item.speaker} />}
       {item.kind === 'action' && (
         <Button kind="plain" label={item.label} onPress={item.onPress} />
@@ -40,6 +43,7 @@ function Item({ item }: { item: ListItem }) {
   );
 }
 
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
 const renderItem = ({ item }: { item: ListItem }) => <Item item={item} />;
 const keyOf = (item: ListItem) => item.key;
 const kindOf = (item: ListItem) => item.kind;
@@ -59,6 +63,7 @@ export function EntryList({ items, stickyHeadings, topOn, ...props }: Props) {
       list.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [topOn]);
+  const isSettled = useSettled(topOn);
   const sticky = useMemo(
     () =>
       stickyHeadings
@@ -72,6 +77,9 @@ export function EntryList({ items, stickyHeadings, topOn, ...props }: Props) {
       maintainVisibleContentPosition={{ disabled: topOn !== undefined }}
       keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={sticky}
+      drawDistance={isSettled ? 250 : 0}
+      maxItemsInRecyclePool={2}
+      overrideProps={FIRST_BATCH}
       {...props}
       data={items}
       renderItem={renderItem}
@@ -87,5 +95,5 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  item: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 }));

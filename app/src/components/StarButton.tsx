@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { StarIcon } from '../assets/icons';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import { selectIsStarred, setStar } from '../shared/redux/stars';
@@ -9,10 +10,14 @@ import { Touchable } from './Touchable';
 interface Props {
   id: string;
   title: string;
+  style?: StyleProp<ViewStyle>;
   onToggled?(starred: boolean): void;
 }
 
-export function StarButton({ id, title, onToggled }: Props) {
+/** A list reuses its rows, and most keep the same star. */
+const Star = memo(StarIcon);
+
+export function StarButton({ id, title, style, onToggled }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
@@ -27,9 +32,9 @@ export function StarButton({ id, title, onToggled }: Props) {
         dispatch(setStar(id, !starred));
         onToggled?.(!starred);
       }}
-      style={styles.button}
+      style={[styles.button, style]}
     >
-      <StarIcon
+      <Star
         size={24}
         color={starred ? colors.accent : colors.secondary}
         fill={starred ? colors.accent : 'none'}

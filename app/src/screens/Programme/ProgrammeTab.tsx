@@ -93,11 +93,7 @@ function Finder({ programme }: { programme: Programme }) {
     return offersGrid && wantsGrid ? (
       <DayGrid key={key} {...shown} />
     ) : (
-      <DayList
-        key={JSON.stringify([day === today, filters])}
-        day={day}
-        {...shown}
-      />
+      <DayList key={key} day={day} {...shown} />
     );
   }
 

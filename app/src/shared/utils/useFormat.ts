@@ -1,4 +1,5 @@
-import { useTranslation } from 'react-i18next';
+import { selectLanguage } from '../redux/account';
+import { useAppSelector } from '../redux/hooks';
 import { formatFor } from './format';
 
-export const useFormat = () => formatFor(useTranslation().i18n.language);
+export const useFormat = () => formatFor(useAppSelector(selectLanguage));
