@@ -104,4 +104,6 @@ export const accountRefusals = {
   too_many_codes: 429,
   too_many_tries: 429,
   refresh_refused: 401,
+  /** Not a 5xx, which the app takes for being offline. */
+  mail_failed: 424,
 } as const satisfies Refusals;

@@ -1,9 +1,9 @@
 import { LIMITS } from '@congress/core/limits';
 import { HOUR, MINUTE } from '@congress/core/time/zone';
 import { accountFor } from '../accounts/users';
-import type { Context } from '../context';
+import type { Context, Transaction } from '../context';
 import type { Db } from '../database/connection';
-import { returnQuota, takeQuota } from '../database/quotas';
+import { returnQuota, takeQuota, type Quota } from '../database/quotas';
 import { randomCode } from '../randomCode';
 import { Refusal } from '../refusal';
 import { keyedHash } from './keyedHash';
@@ -24,26 +24,37 @@ async function isKnown(db: Db, email: string) {
   return row !== undefined;
 }
 
-/** Null past the cap on mail to strangers: the caller sends nothing, and answers as for anyone. */
+const isUsedUp = async ({ db, now }: Transaction, { key, limit }: Quota) =>
+  (await db
+    .selectFrom('quotas')
+    .select('used')
+    .where('key', '=', key)
+    .where('used', '>=', limit)
+    .where('resetsAt', '>', now)
+    .executeTakeFirst()) !== undefined;
+
+/** Past the cap on an IP address's mail to strangers, a stranger gets no code, and the same answer as anyone. */
 export const createCode = (context: Context, email: string, ip: string) =>
-  context.write(async ({ db, now }) => {
-    const take = (kind: string, subject: string, limit: number) =>
-      takeQuota(
-        db,
-        { key: keyedHash(context, kind, subject), limit, resetsAt: now + HOUR },
-        now,
-      );
-    if (!(await take('codes', email, CODES_AN_HOUR))) {
+  context.write(async transaction => {
+    const { db, now } = transaction;
+    const hourly = (kind: string, subject: string, limit: number) => ({
+      key: keyedHash(context, kind, subject),
+      limit,
+      resetsAt: now + HOUR,
+    });
+    if (!(await takeQuota(db, hourly('codes', email, CODES_AN_HOUR), now))) {
       throw new Refusal(
         'too_many_codes',
         `This address has had ${CODES_AN_HOUR} codes within an hour. Use one of them, or try again later.`,
       );
     }
+    const strangers = hourly('strangers', ip, STRANGERS_AN_HOUR_PER_IP);
+    const isPastCap = await isUsedUp(transaction, strangers);
     const known =
       context.settings.ORGANIZER_EMAILS.includes(email) ||
       (await isKnown(db, email));
-    if (!known && !(await take('strangers', ip, STRANGERS_AN_HOUR_PER_IP))) {
-      return null;
+    if (!known && !(await takeQuota(db, strangers, now))) {
+      return { code: null, isPastCap: true };
     }
     const code = randomCode(LIMITS.signInCodeDigits, '0123456789');
     const expiresAt = now + CODE_MINUTES * MINUTE;
@@ -54,7 +65,23 @@ export const createCode = (context: Context, email: string, ip: string) =>
         conflict.column('hash').doUpdateSet({ expiresAt }),
       )
       .execute();
-    return code;
+    return { code, isPastCap };
+  });
+
+/** A code that couldn't be mailed doesn't count, or a short outage would lock its address out for an hour. */
+export const withdrawCode = (
+  context: Context,
+  email: string,
+  code: string | null,
+) =>
+  context.write(async ({ db }) => {
+    await returnQuota(db, keyedHash(context, 'codes', email));
+    if (code) {
+      await db
+        .deleteFrom('signInCodes')
+        .where('hash', '=', keyedHash(context, email, code))
+        .execute();
+    }
   });
 
 export async function redeemCode(

@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { REPOSITORY } from './programmes';
 
 const FROM_SOURCE = [
   process.execPath,
@@ -8,6 +10,13 @@ const FROM_SOURCE = [
   import.meta.resolve('tsx'),
   fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
 ];
+
+/** The command as it ships. It starts several times as fast as the source. */
+export async function bundledCommand() {
+  const { buildServer } = await import('../../../scripts/lib/build.mjs');
+  await buildServer();
+  return [process.execPath, join(REPOSITORY, 'dist/main.js')];
+}
 
 export interface CliOptions {
   env?: Record<string, string | undefined>;
@@ -69,6 +78,6 @@ export const runCli = (args: string[], options?: CliOptions) =>
 export async function startCli(args: string[], options?: CliOptions) {
   const [name, ...rest] = args;
   const running = spawnCli([name!, '--port', '0', ...rest], options);
-  const [url] = await running.printed(/http:\/\/[^\s/]+(?=[\s/])/);
+  const [url] = await running.printed(/http:\/\/[^\s/"]+(?=[\s/"])/);
   return { ...running, url };
 }

@@ -66,6 +66,9 @@ export async function startTestServer({
       }),
     );
 
+  let stopping: Promise<void> | undefined;
+  const stop = () => (stopping ??= server.close().then(context.close));
+
   return {
     url,
     port,
@@ -96,10 +99,8 @@ export async function startTestServer({
       await server.close();
       server = await startServer(context, { port, webRoot });
     },
-    async close() {
-      await server.close();
-      await context.close();
-      await database.drop();
-    },
+    /** Leaves the database to other processes. `close` drops it. */
+    stop,
+    close: () => stop().then(database.drop),
   };
 }
