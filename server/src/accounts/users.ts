@@ -5,6 +5,7 @@ import { nameKey } from '@congress/core/text/fold';
 import type { Context, Transaction } from '../context';
 import { flag } from '../database/columns';
 import { found } from '../refusal';
+import { claimTickets, lockClaims } from '../tickets/claims';
 
 /** Folding can make a text longer, and PostgreSQL indexes at most 2,700 bytes. */
 const SEARCH_TEXT_LENGTH = 600;
@@ -12,12 +13,10 @@ const SEARCH_TEXT_LENGTH = 600;
 export const searchTextOf = (name: string, affiliation: string) =>
   [...nameKey(`${name} ${affiliation}`)].slice(0, SEARCH_TEXT_LENGTH).join('');
 
-/** The id of the address's account, which is made if need be and claims the address's tickets. */
-export async function accountFor(
-  { db, now, emit }: Transaction,
-  email: string,
-) {
-  const { id } = await db
+async function createAccount(transaction: Transaction, email: string) {
+  const { db, now } = transaction;
+  await lockClaims(transaction);
+  return db
     .insertInto('users')
     .values({
       id: randomUUID(),
@@ -35,15 +34,17 @@ export async function accountFor(
     .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const claim = await db
-    .updateTable('tickets')
-    .set({ userId: id })
-    .where('email', '=', email)
-    .where('userId', 'is', null)
-    .executeTakeFirst();
-  if (claim.numUpdatedRows > 0) {
-    emit({ userId: id }, { type: 'access.changed' });
-  }
+}
+
+/** The id of the address's account, which is made if need be and claims the address's tickets. */
+export async function accountFor(transaction: Transaction, email: string) {
+  const { id } =
+    (await transaction.db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirst()) ?? (await createAccount(transaction, email));
+  await claimTickets(transaction, id, email);
   return id;
 }
 

@@ -7,6 +7,7 @@ import { insertAll, ROWS_A_STATEMENT } from '../database/insertAll';
 import { queueMail } from '../mail/queue';
 import { randomCode } from '../randomCode';
 import { found, Refusal } from '../refusal';
+import { lockClaims } from './claims';
 import { ticketMail } from './ticketMail';
 
 export interface TicketOrder {
@@ -67,6 +68,7 @@ export const issueTickets = (
 ) =>
   keepingAnOrganizer(transaction, congressId, async congressName => {
     const { db, now, emit } = transaction;
+    await lockClaims(transaction);
     const counts = { issued: 0, updated: 0 };
     for (const chunk of inChunks([...new Set(emails)], ROWS_A_STATEMENT)) {
       const accounts = await db
