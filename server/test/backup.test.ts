@@ -1,9 +1,18 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { after, before, test, type TestContext } from 'node:test';
 import { PNG } from 'pngjs';
+import { DAY } from '@congress/core/time/zone';
+import { editProgramme } from '../src/bundle/publish';
 import { backUp } from '../src/backup/backUp';
 import { restore } from '../src/backup/restore';
 import { openContext, type Context } from '../src/context';
@@ -12,6 +21,7 @@ import { startServer } from '../src/http/server';
 import { readSettings } from '../src/settings';
 import { issueTickets } from '../src/tickets/tickets';
 import { runCli } from './support/cli';
+import { everyRow } from './support/everyRow';
 import { scratchDatabase, scratchFolder } from './support/scratch';
 import { seedCongress } from './support/seedCongress';
 import {
@@ -64,17 +74,12 @@ async function emptyContext(t: TestContext, onEngineUnderTest = true) {
   return context;
 }
 
-async function everyRow({ db }: Context) {
-  const rows: Record<string, string[]> = {};
-  for (const { name } of await db.introspection.getTables()) {
-    if (!name.includes('migration')) {
-      const table = await db
-        .selectFrom(name as 'users')
-        .selectAll()
-        .execute();
-      rows[name] = table.map(row => JSON.stringify(row)).sort();
-    }
-  }
+/** Without the programmes' versions, which a restore moves on. */
+async function contentOf(context: Context) {
+  const rows = await everyRow(context);
+  rows.congresses = rows.congresses!.map(row =>
+    row.replace(/"programmeVersion":\d+/, ''),
+  );
   return rows;
 }
 
@@ -90,7 +95,7 @@ test('a backup taken while serving restores every row, upload and sign-in', asyn
   const context = await openContext(readSettings(folder, database.env));
   const restored = await startServer(context, { port: 0 });
   t.after(() => restored.close().then(context.close).then(database.drop));
-  assert.deepEqual(await everyRow(context), await everyRow(server.context));
+  assert.deepEqual(await contentOf(context), await contentOf(server.context));
   assert.deepEqual(readFileSync(uploadPath(context, fileId)), IMAGE);
   const reply = await fetch(
     `http://127.0.0.1:${restored.port}/congresses/${congressId}/bundle`,
@@ -114,7 +119,7 @@ test('only its owner can read a backup, and it leaves nothing in the data folder
 test('a backup from either engine restores to SQLite', async t => {
   const context = await emptyContext(t, false);
   await restore(context, archive);
-  assert.deepEqual(await everyRow(context), await everyRow(server.context));
+  assert.deepEqual(await contentOf(context), await contentOf(server.context));
 });
 
 test('neither a backup nor a restore overwrites anything', async () => {
@@ -156,4 +161,36 @@ test('a backup beside running writes holds whole transactions', async t => {
   await restore(context, file);
   const { congresses, sessions } = await everyRow(context);
   assert.equal(sessions!.length, congresses!.length);
+});
+
+test("a device that synced after the backup doesn't take the restored programme for its own", async t => {
+  await editProgramme(server.context, congressId, async ({ db }, touched) => {
+    const { id } = await db
+      .updateTable('sessions')
+      .set({ title: 'Lost with the server' })
+      .where('congressId', '=', congressId)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    touched.sessions.push(id);
+  });
+  const held = await ada.call('getBundle', { params: { congressId } });
+
+  const context = await emptyContext(t);
+  await restore(context, archive);
+  const { programmeVersion } = await context.db
+    .selectFrom('congresses')
+    .select('programmeVersion')
+    .executeTakeFirstOrThrow();
+  assert.ok(programmeVersion > held.version);
+});
+
+test('what a killed backup left behind goes with a later one', async () => {
+  const { context } = server;
+  const left = join(context.settings.dataDir, '.staging-killed');
+  mkdirSync(left);
+  await backUp(context, join(scratchFolder(), 'soon'));
+  assert.equal(existsSync(left), true);
+  const later = { ...context, now: () => Date.now() + 2 * DAY };
+  await backUp(later, join(scratchFolder(), 'later'));
+  assert.equal(existsSync(left), false);
 });

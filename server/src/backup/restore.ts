@@ -1,14 +1,17 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdir } from 'node:fs/promises';
+import { cp, mkdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { extract } from 'tar';
-import type { Context } from '../context';
+import { SECOND } from '@congress/core/time/zone';
+import type { Context, Transaction } from '../context';
 import type { Db } from '../database/connection';
 import { SQLITE_FILE } from '../database/sqlite';
 import { UPLOADS_FOLDER } from '../files/uploads';
 import { Refusal } from '../refusal';
 import { copyTables, tablesInOrder } from './copyTables';
 import { withSqliteIn, withStaging } from './staging';
+
+const LEAST_SKIP = 1000;
 
 async function refuseUnlessEmpty(db: Db) {
   for (const table of ['congresses', 'users'] as const) {
@@ -39,12 +42,30 @@ async function unpack(file: string, folder: string) {
   }
 }
 
+/**
+ * Devices may hold programme versions from after the backup, and would take a number that is given out
+ * again for their own. So versions skip one number for each second that has passed.
+ */
+const skipLostVersions = ({ db, now }: Transaction, takenAt: number) =>
+  db
+    .updateTable('congresses')
+    .set(row => ({
+      programmeVersion: row(
+        'programmeVersion',
+        '+',
+        LEAST_SKIP + Math.max(0, Math.round((now - takenAt) / SECOND)),
+      ),
+    }))
+    .execute();
+
 /** Fills an empty database, on either engine, from a backup. Its tables arrive all or not at all. */
 export const restore = (context: Context, file: string) =>
   withStaging(context, async folder => {
     await unpack(file, folder);
+    const { mtimeMs: takenAt } = await stat(join(folder, SQLITE_FILE));
     await withSqliteIn(folder, backup =>
-      context.write(async ({ db }) => {
+      context.write(async transaction => {
+        const { db } = transaction;
         await refuseUnlessEmpty(db);
         await cp(
           join(folder, UPLOADS_FOLDER),
@@ -52,6 +73,7 @@ export const restore = (context: Context, file: string) =>
           { recursive: true },
         );
         await copyTables(backup.connection, db, await tablesInOrder(backup.db));
+        await skipLostVersions(transaction, takenAt);
       }),
     );
   });
