@@ -64,6 +64,7 @@ const LESSER_PROBLEMS = [
   'shared_email',
   'uneven_list',
   'too_long',
+  'no_ends',
   'date_from_above',
   'own_session',
   'unread_repeats',

@@ -1,12 +1,13 @@
-import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { LIMITS } from '@congress/core/limits';
 
-/** The three encodings that spreadsheets save. A statistical detector takes short French files for Czech. */
 export const encodingOf = (bytes: Buffer) =>
-  bytes.subarray(0, 16).includes(0)
-    ? 'utf-16'
-    : isUtf8(bytes)
-      ? 'utf-8'
-      : 'windows-1252';
+  chardet.detect(bytes, {
+    // What spreadsheets save. Among all encodings, a short French file passes for Czech.
+    includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'],
+    // The first accent may be in the last row.
+    maxBytes: LIMITS.csvBytes,
+  }).encoding ?? 'utf-8';
 
 export const decode = (bytes: Buffer) => iconv.decode(bytes, encodingOf(bytes));

@@ -26,7 +26,7 @@ import { Problems } from './problems';
 import { readProgramme } from './readProgramme';
 import type { Reading } from './records';
 import { savePlan } from './savePlan';
-import { sameHeader } from './sheet/columns';
+import { isUnknown, sameHeader } from './sheet/columns';
 import { columnRefusal } from './sheet/readSheets';
 import { shorten } from './tidy';
 
@@ -164,13 +164,7 @@ export async function importFile(
       ),
       columns,
       unknownColumns: columns
-        .filter(
-          ({ header, field }) =>
-            !field &&
-            !Object.keys(reading.columns).some(chosen =>
-              sameHeader(chosen, header),
-            ),
-        )
+        .filter(column => isUnknown(column, reading.columns))
         .map(column => column.header),
     };
     return { plan, report };

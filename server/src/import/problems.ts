@@ -37,6 +37,8 @@ const MESSAGES: Record<ProblemCode, (value?: string) => string> = {
   uneven_list: value =>
     `"${value}" doesn't have one item for each person, and wasn't used.`,
   too_long: value => `The text "${value}" is too long, and was shortened.`,
+  no_ends: minutes =>
+    `The sheet has no end times. A new session lasts until the next one in its room, or else ${minutes} minutes; others keep their length.`,
   date_from_above: () =>
     'This row and others with an empty date took the date above them.',
   own_session: value =>

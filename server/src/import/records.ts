@@ -37,6 +37,8 @@ export interface SessionRecord extends EntryRecord {
   room?: string | null;
   startsAt: Instant;
   endsAt: Instant;
+  /** The file gives no end, so a session that exists keeps its length. */
+  isEndAssumed?: boolean;
   chairs?: Person[];
   talks?: TalkRecord[];
 }

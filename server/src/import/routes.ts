@@ -1,4 +1,3 @@
-import type { ImportState } from '@congress/core/contract/imports';
 import { HOUR } from '@congress/core/time/zone';
 import type { Feature } from '../http/feature';
 import { Refusal } from '../refusal';
@@ -7,9 +6,9 @@ import { refusedWith, runInChild } from './runInChild';
 import {
   dropOldUploads,
   programmePath,
+  progressSaver,
   readState,
   receiveProgramme,
-  saveState,
 } from './uploadedFiles';
 
 export const importFeature: Feature = ({
@@ -34,8 +33,7 @@ export const importFeature: Feature = ({
         'This file is being imported. Wait for that to end.',
       );
     }
-    const onProgress = (state: ImportState) =>
-      saveState(context, params, state);
+    const onProgress = progressSaver(context, params);
     onProgress({ status: 'running', stage: 'waiting' });
     const earlier = queue;
     queue = inBackground('An import', async stopping => {

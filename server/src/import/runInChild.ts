@@ -7,7 +7,7 @@ import type { Refusal } from '../refusal';
 import type { ImportOrder } from './importWorker';
 import { interrupted, tooHeavy } from './refusals';
 
-export const LONGEST_RUN = 10 * MINUTE;
+const LONGEST_RUN = 10 * MINUTE;
 const HEAP_MEGABYTES = 1024;
 
 /** `.ts` in a checkout, `.js` in the package. */

@@ -5,15 +5,19 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { ImportState } from '@congress/core/contract/imports';
 import { LIMITS } from '@congress/core/limits';
-import { DAY } from '@congress/core/time/zone';
+import { DAY, SECOND } from '@congress/core/time/zone';
 import type { Context } from '../context';
 import { receiveFile } from '../files/uploads';
 import { found } from '../refusal';
 import { interrupted } from './refusals';
-import { LONGEST_RUN, refusedWith } from './runInChild';
+import { refusedWith } from './runInChild';
 
 // An upload's state is a file beside it: every server process can read that, and an import that holds
 // SQLite's write lock can still report its progress.
+
+const HEARTBEAT = 5 * SECOND;
+/** A run that has been silent for this long died with its server. */
+const LONGEST_SILENCE = 6 * HEARTBEAT;
 
 interface UploadKey {
   congressId: string;
@@ -28,15 +32,30 @@ export const programmePath = (context: Context, key: UploadKey) =>
   join(folderOf(context, key), 'programme');
 
 /** Synchronous, so that states are saved in the order in which they arise. */
-export function saveState(
-  context: Context,
-  key: UploadKey,
-  state: ImportState,
-) {
+function saveState(context: Context, key: UploadKey, state: ImportState) {
   const path = join(folderOf(context, key), 'state.json');
   const draft = `${path}.${process.pid}`;
   writeFileSync(draft, JSON.stringify({ state, savedAt: context.now() }));
   renameSync(draft, path);
+}
+
+/** Saves a run's states, and saves the latest again and again until the run ends. */
+export function progressSaver(context: Context, key: UploadKey) {
+  let heartbeat: NodeJS.Timeout | undefined;
+  return function save(state: ImportState) {
+    clearTimeout(heartbeat);
+    saveState(context, key, state);
+    if (state.status === 'running') {
+      // On a full disk the run falls silent, which is better than ending the server.
+      heartbeat = setTimeout(
+        () =>
+          Promise.resolve(state)
+            .then(save)
+            .catch(() => {}),
+        HEARTBEAT,
+      ).unref();
+    }
+  };
 }
 
 export async function readState(context: Context, key: UploadKey) {
@@ -49,7 +68,7 @@ export async function readState(context: Context, key: UploadKey) {
     savedAt: number;
   };
   const abandoned =
-    state.status === 'running' && context.now() - savedAt > LONGEST_RUN;
+    state.status === 'running' && context.now() - savedAt > LONGEST_SILENCE;
   return abandoned ? refusedWith(interrupted()) : state;
 }
 

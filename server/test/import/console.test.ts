@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ImportChoices } from '@congress/core/contract/imports';
-import { DAY } from '@congress/core/time/zone';
+import { DAY, MINUTE } from '@congress/core/time/zone';
 import { runInChild } from '../../src/import/runInChild';
-import { dropOldUploads, readState } from '../../src/import/uploadedFiles';
+import {
+  dropOldUploads,
+  progressSaver,
+  readState,
+} from '../../src/import/uploadedFiles';
 import { runCli } from '../support/cli';
 import { eventually } from '../support/client';
 import { csv, HEADER, ROWS } from './samples';
@@ -143,6 +147,20 @@ test('the commands import and export beside a running server, and exit non-zero 
     [sessions[1].room, sessions[1].talks[0].speakers],
     ['Hall B', ['Eva Roth']],
   );
+});
+
+test('a run that died with its server reads as interrupted, and a living one does not', async t => {
+  const { params } = await upload(CSV);
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  let now = Date.now();
+  const clocked = { ...context, now: () => now };
+  progressSaver(clocked, params)({ status: 'running', stage: 'waiting' });
+  now += MINUTE;
+  const silent: any = await readState(clocked, params);
+  assert.equal(silent.code, 'import_interrupted');
+  t.mock.timers.tick(MINUTE);
+  await Promise.resolve();
+  assert.equal((await readState(clocked, params)).status, 'running');
 });
 
 test('an upload goes after a day', async () => {

@@ -89,6 +89,15 @@ const REFUSED: [
         Buffer.from('Café,2025-04-14,16:00,17:00,,,,,\n', 'latin1'),
       ]),
   ],
+  [
+    'a calendar in two encodings',
+    'import_encoding',
+    () =>
+      Buffer.concat([
+        Buffer.from(ICS.slice(0, ICS.indexOf('One'))),
+        Buffer.from(`Café ${ICS.slice(ICS.indexOf('One'))}`, 'latin1'),
+      ]),
+  ],
   ['a cut XLSX', 'import_damaged', () => XLSX.subarray(0, XLSX.length / 2)],
   ['a cut XML', 'import_damaged', () => XML.slice(0, -30)],
   ['a cut JSON', 'import_damaged', () => JSON_SCHEDULE.slice(0, -30)],
@@ -149,6 +158,17 @@ test("a file past its format's limit is refused", async () => {
       details: { megabytes: limit / 2 ** 20 },
     });
   }
+});
+
+test('a large CSV that is cut is refused with its row, and read if whole', async () => {
+  const row = [...ROWS[0]!, `"Safe", or\nnot? ${'Yes. '.repeat(40_000)}`];
+  const large = csv([[...HEADER, 'Notes'], ...Array(110).fill(row)]);
+  await assert.rejects(congress.again(large.slice(0, -9)), /quote in row 111 /);
+  await assert.rejects(
+    congress.again(`${large}Valves,2025`),
+    /row 112 ends after 2 /,
+  );
+  assert.equal((await congress.again(large, { dryRun: true })).talks, 110);
 });
 
 const mutations = fc.array(

@@ -63,6 +63,8 @@ const SAVED_AS: Record<string, string | Uint8Array | Promise<Uint8Array>> = {
     PLAIN.replaceAll('\n', '\r\n'),
     'windows-1252',
   ),
+  'UTF-16 with no byte-order mark': iconv.encode(PLAIN, 'utf16le'),
+  'a title that begins like a bitmap': `BMT Days\n${PLAIN}`,
   'a byte-order mark and no last line break': `\ufeff${PLAIN.trimEnd()}`,
   'a title repeated with other punctuation': csv([
     HEADER,
@@ -178,8 +180,8 @@ test("what can't be decided is refused with the option that settles it", async (
     /--start-date/,
   );
   await assert.rejects(
-    read(lines('Title,Date,Start', 'Valves,2025-04-03,09:00')),
-    /--column end=/,
+    read(lines('Title,Date,Start,Over by', 'Valves,2025-04-03,09:00,10:00')),
+    /"Over by".*--column end=/,
   );
   await assert.rejects(read(sheet('03/04/2025')), /03\/04.*--date-order/);
   for (const [dateOrder, day] of [

@@ -3,8 +3,8 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { LIMITS } from '@congress/core/limits';
-import { Refusal } from '../../refusal';
 import { encodingOf } from '../decode';
+import { mayBeGarbled, refuseGarbled } from '../garbled';
 import type { Reading } from '../records';
 import {
   checkCellCount,
@@ -18,6 +18,8 @@ import { readSheets } from '../sheet/readSheets';
 
 const CHUNK_BYTES = 64 * 1024;
 const ROWS_ABOVE_DATA = 50;
+/** The parser takes over a second for more than this. */
+const SLOW_BYTES = 20 * 2 ** 20;
 
 const LENIENT: Options = {
   relax_quotes: true,
@@ -33,26 +35,12 @@ function delimiterOf(top: string, { columns }: Reading) {
       ...LENIENT,
       delimiter,
       to: ROWS_ABOVE_DATA,
-
       skip_records_with_error: true,
     });
     const rows = records.map((cells, number) => ({ cells, number }));
     return { delimiter, score: findHeader(rows, columns).score };
   });
-  return scored.sort((a, b) => b.score - a.score)[0]?.delimiter;
-}
-
-/** UTF-8's é, ü or ’ as Windows-1252 shows them. */
-const GARBLED = /Ã[¡-¼]|â€|^ï»¿/;
-
-function checkEncoding({ number, cells }: Row) {
-  if (cells.some(cell => GARBLED.test(cell))) {
-    throw new Refusal(
-      'import_encoding',
-      `The file is cut short or mixes text encodings, so row ${number} would be garbled. Save it again as UTF-8.`,
-      { row: number },
-    );
-  }
+  return scored.sort((a, b) => b.score - a.score)[0]?.delimiter ?? ',';
 }
 
 /** Programs write every cell of every row, so a short last row with no line break was cut. */
@@ -69,11 +57,18 @@ function checkEnd(rows: Row[], bytes: Buffer) {
   }
 }
 
-/** Parses chunk by chunk, to refuse as soon as a limit is passed. */
+/** Cuts each stretch of text down to one letter. The rows, cells and quotes stay as they are. */
+function outliner(delimiter: string) {
+  const stretch = new RegExp(`[^\\s"${delimiter}][^\r\n"${delimiter}]*`, 'g');
+  return (text: string) => text.replace(stretch, 'x');
+}
+
+/** Parses chunk by chunk, to refuse as soon as a limit is passed or the end is found cut. */
 async function readRows(
   bytes: Buffer,
-  encoding: ReturnType<typeof encodingOf>,
-  delimiter?: string,
+  encoding: string,
+  delimiter: string,
+  reduce = (text: string) => text,
 ) {
   const rows: Row[] = [];
   let [number, cellCount, lengthSinceRow] = [0, 0, 0];
@@ -101,7 +96,7 @@ async function readRows(
       }
       const text = decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
       lengthSinceRow += text.length;
-      yield text;
+      yield reduce(text);
     }
     yield decoder.end() ?? '';
   }
@@ -113,16 +108,22 @@ async function readRows(
       ? rowTooLarge(number + 1)
       : damaged('CSV', `a quote in row ${number + 1} is never closed`);
   });
+  checkEnd(rows, bytes);
   return rows;
 }
 
 export async function readCsv(bytes: Buffer, reading: Reading) {
-  const encoding = encodingOf(bytes);
-  const top = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
-  const rows = await readRows(bytes, encoding, delimiterOf(top, reading));
-  if (encoding === 'windows-1252') {
-    rows.forEach(checkEncoding);
+  const top = bytes.subarray(0, CHUNK_BYTES);
+  const topEncoding = encodingOf(top);
+  const delimiter = delimiterOf(iconv.decode(top, topEncoding), reading);
+  if (bytes.length > SLOW_BYTES) {
+    // The outline shows a fault at the file's end in a fraction of the time.
+    await readRows(bytes, topEncoding, delimiter, outliner(delimiter));
   }
-  checkEnd(rows, bytes);
+  const encoding = encodingOf(bytes);
+  const rows = await readRows(bytes, encoding, delimiter);
+  if (mayBeGarbled(bytes, encoding)) {
+    rows.forEach(row => refuseGarbled(row.cells.join(), row.number));
+  }
   return readSheets([{ rows, delimited: true }], reading);
 }

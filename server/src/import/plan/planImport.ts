@@ -52,6 +52,17 @@ const newSession = (congressId: string): SessionRow => ({
   imported: null,
 });
 
+/** Measured on the last import where there is one, so that a console edit of the end doesn't read as the file's. */
+function endFor(record: SessionRecord, row: SessionRow) {
+  if (!record.isEndAssumed) {
+    return record.endsAt;
+  }
+  const { startsAt = 0, endsAt = 0 } = baselineOf(row) ?? row;
+  return endsAt > startsAt
+    ? record.startsAt + (endsAt - startsAt)
+    : record.endsAt;
+}
+
 export interface Planning {
   congressId: string;
   zone: Zone;
@@ -156,7 +167,7 @@ export function planImport(
       const type = record.type ?? sessionType(label, record.title, types);
       return merge<SessionRow>(
         row,
-        { ...values, type, cancelled: 0 },
+        { ...values, type, endsAt: endFor(record, row), cancelled: 0 },
         FIELDS,
         merging,
         {

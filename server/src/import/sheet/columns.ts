@@ -37,6 +37,12 @@ const keysOf = (header: string) =>
 export const sameHeader = (a: string, b: string) =>
   (headerKey(a) || a.trim()) === (headerKey(b) || b.trim());
 
+/** It has no field, and the organizer didn't leave it out. */
+export const isUnknown = (
+  { header, field }: ImportColumns[number],
+  choices: ColumnChoices,
+) => !field && !Object.keys(choices).some(chosen => sameHeader(chosen, header));
+
 function mapColumns(cells: string[], choices: ColumnChoices): ImportColumns {
   const chosen = Object.entries(choices);
   const columns = cells.slice(0, MOST_COLUMNS).map(cell => {

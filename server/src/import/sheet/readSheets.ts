@@ -7,7 +7,8 @@ import { Refusal } from '../../refusal';
 import { slotName, type Fault } from '../problems';
 import type { ProgrammeFile, Reading, SessionRecord } from '../records';
 import { checkRowCount, empty } from '../refusals';
-import { findHeader, missingField, type Row } from './columns';
+import { assumeEnds } from './assumeEnds';
+import { findHeader, isUnknown, missingField, type Row } from './columns';
 import { needsStartDate } from './dates';
 import { groupRows, hasOwnTime, type ScheduledRow } from './grouping';
 import {
@@ -96,6 +97,17 @@ function tableRows(
   );
 }
 
+/** The header of a column of clock times that has no field, unless the organizer left it out. */
+const unknownTimeColumn = ({ columns, rows }: Table, reading: Reading) =>
+  columns.find(
+    (column, at) =>
+      isUnknown(column, reading.columns) &&
+      rows.filter(row =>
+        /\d[:h.][0-5]\d\b/.test(row.cells[at]?.slice(0, 30) ?? ''),
+      ).length >
+        rows.length / 3,
+  )?.header;
+
 function readTable(table: Table, timezone: string, reading: Reading) {
   const { problems } = reading;
   const rows = tableRows(table, reading);
@@ -108,11 +120,26 @@ function readTable(table: Table, timezone: string, reading: Reading) {
     reading,
   );
 
-  const scheduled: ScheduledRow[] = [];
-  const faults = new Set<Fault['fault']>();
-  for (const { place, cells } of rows) {
+  const slotted = rows.map(({ place, cells }) => {
     const byTalk = Boolean(!cells.start && cells.talkStart);
     const slot = slotOf(cells, byTalk ? 'talk' : 'session');
+    return { place, cells, byTalk, slot };
+  });
+  const isEndAssumed =
+    !headerOf('end') && !headerOf('duration') && assumeEnds(slotted, problems);
+
+  const mayHoldEnds = isEndAssumed && unknownTimeColumn(table, reading);
+  if (mayHoldEnds) {
+    throw columnRefusal(
+      `No column is known to hold the sessions' end times. If "${mayHoldEnds}" doesn't, leave it out with --column ignore=HEADER.`,
+      'end',
+      table.columns,
+    );
+  }
+
+  const scheduled: ScheduledRow[] = [];
+  const faults = new Set<Fault['fault']>();
+  for (const { place, cells, byTalk, slot } of slotted) {
     if (!('fault' in slot) && slot.endsAt !== null && cells.session) {
       const mayBeTalkTime =
         cells.talk !== undefined && (byTalk || cells.talkStart === undefined);
@@ -143,15 +170,10 @@ function readTable(table: Table, timezone: string, reading: Reading) {
         'The file has no dates, or their column needs --column date=HEADER.',
       );
     }
-    const lacking = faults.has('no_start')
-      ? 'start'
-      : faults.has('no_end') && !headerOf('duration')
-        ? 'end'
-        : null;
-    if (lacking && !headerOf(lacking)) {
+    if (faults.has('no_start') && !headerOf('start')) {
       throw columnRefusal(
-        `No column holds the sessions' ${lacking} times.`,
-        lacking,
+        "No column holds the sessions' start times.",
+        'start',
         table.columns,
       );
     }
@@ -160,7 +182,10 @@ function readTable(table: Table, timezone: string, reading: Reading) {
   const timesTalks =
     Boolean(headerOf('talkStart')) ||
     groups.some(group => group.rows.some(row => hasOwnTime(row, group)));
-  return groups.map(group => toRecord(group, { slotOf, timesTalks, problems }));
+  return groups.map(group => ({
+    ...toRecord(group, { slotOf, timesTalks, problems }),
+    isEndAssumed,
+  }));
 }
 
 const sessionKey = ({ title, startsAt, room }: SessionRecord) =>

@@ -1,0 +1,31 @@
+import { isUtf8 } from 'node:buffer';
+import iconv from 'iconv-lite';
+import { Refusal } from '../refusal';
+import { encodingOf } from './decode';
+
+/** UTF-8's é, ü or ’ as Windows-1252 shows them, or the mark for a byte that couldn't be read. */
+const GARBLED = /Ã[¡-¼]|â€|^ï»¿|\ufffd/;
+
+/** A file that is valid Unicode says what its author saw, such marks included. */
+export const mayBeGarbled = (bytes: Buffer, encoding: string) =>
+  !/^utf-16/i.test(encoding) && !isUtf8(bytes);
+
+export function refuseGarbled(text: string, row: number) {
+  if (GARBLED.test(text)) {
+    throw new Refusal(
+      'import_encoding',
+      `The file is cut short or mixes text encodings, so row ${row} would be garbled. Save it again as UTF-8.`,
+      { row },
+    );
+  }
+}
+
+/** A whole file's text. Refuses one that no single encoding reads rightly. */
+export function checkedText(bytes: Buffer) {
+  const encoding = encodingOf(bytes);
+  const text = iconv.decode(bytes, encoding);
+  if (mayBeGarbled(bytes, encoding)) {
+    text.split('\n').forEach((line, index) => refuseGarbled(line, index + 1));
+  }
+  return text;
+}
