@@ -1,11 +1,26 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
-import { runCli, startCli } from './support/cli';
+import { sql } from 'kysely';
+import { routes } from '@congress/core/contract/api';
+import { SQLITE_FILE } from '../src/database/sqlite';
+import {
+  bundledCommand,
+  runCli as runAnyCli,
+  startCli,
+  type CliOptions,
+} from './support/cli';
+import { apiClient } from './support/client';
+import { everyRow } from './support/everyRow';
+import { REPOSITORY } from './support/programmes';
 import { scratchDatabase, scratchFolder } from './support/scratch';
 import { seedCongress } from './support/seedCongress';
 import { startTestServer, type TestServer } from './support/testServer';
+
+const command = await bundledCommand();
+const runCli = (args: string[], options?: CliOptions) =>
+  runAnyCli(args, { ...options, command });
 
 let server: TestServer;
 let congressId: string;
@@ -81,13 +96,19 @@ test('a mistyped data folder is refused, not created', async () => {
   assert.equal(existsSync(folder), false);
 });
 
-test('serve names a port in use, and stops cleanly on Ctrl+C', async t => {
+test('serve prints an address where passkeys work, names a port in use, and stops cleanly on Ctrl+C', async t => {
   const database = await scratchDatabase();
   t.after(database.drop);
   const args = ['serve', '--data', scratchFolder()];
-  const first = await startCli(args, database);
+  const first = await startCli(args, { ...database, command });
   t.after(() => first.stop());
   assert.equal((await fetch(`${first.url}/health`)).status, 200);
+
+  const [, app] = await first.printed(/Open the app at (\S+)\n/);
+  const passkeys = await apiClient(new URL(app!).origin).call(
+    'startPasskeySignIn',
+  );
+  assert.equal(passkeys.rpId, 'localhost');
 
   const { port } = new URL(first.url);
   assertRefused(
@@ -113,4 +134,66 @@ test("demo leaves a folder alone that it didn't create", async () => {
   writeFileSync(join(folder, 'thesis.txt'), 'mine');
   assertRefused(await runCli(['demo', '--data', folder]), /didn't create/);
   assert.deepEqual(readdirSync(folder), ['thesis.txt']);
+});
+
+test('a database from a newer release is refused by every command, and left untouched', async t => {
+  const newer = await startTestServer();
+  t.after(newer.close);
+  const { context, env } = newer;
+  const { dataDir } = context.settings;
+  const { congressId: id } = await seedCongress(context);
+  await context.write(async ({ db }) => {
+    await sql`insert into migrations values ('999-future', '2099-01-01')`.execute(
+      db,
+    );
+    // What this release would mend, if it went on.
+    await sql`delete from migrations where name like '005%'`.execute(db);
+    await db.deleteFrom('secrets').execute();
+  });
+  const onSqlite = context.connection.engine === 'sqlite';
+  if (onSqlite) {
+    await newer.stop();
+  }
+  const stored = async () =>
+    onSqlite ? readFileSync(join(dataDir, SQLITE_FILE)) : everyRow(context);
+  const untouched = await stored();
+
+  const archive = join(scratchFolder(), 'backup');
+  const template = join(REPOSITORY, 'docs/programme-template.csv');
+  for (const args of [
+    ['serve', '--port', '0'],
+    ['import', template, '--congress', id],
+    ['export', '--congress', id],
+    ['ticket', '--congress', id, 'ada@example.org'],
+    ['backup', archive],
+    ['restore', template],
+  ]) {
+    assertRefused(
+      await runCli([...args, '--data', dataDir], { env }),
+      /newer release.*999-future/,
+    );
+  }
+  assert.deepEqual(await stored(), untouched);
+  assert.equal(existsSync(archive), false);
+});
+
+test('openapi prints every route, with its access, parameters and limits', async () => {
+  const { paths } = JSON.parse((await runCli(['openapi'])).stdout);
+  const operations = Object.values<any>(paths).flatMap(Object.values<any>);
+  assert.deepEqual(
+    operations.map(each => each.operationId).sort(),
+    Object.keys(routes).sort(),
+  );
+  const star = paths['/stars/{id}'].put;
+  assert.deepEqual(star.security, [{ accessToken: [] }]);
+  assert.deepEqual(
+    star.parameters.map((each: any) => [each.name, each.in, each.required]),
+    [
+      ['id', 'path', true],
+      ['changedAt', 'query', false],
+    ],
+  );
+  assert.deepEqual(paths['/health'].get.security, []);
+  const { schema } = paths['/me'].patch.requestBody.content['application/json'];
+  assert.equal(schema.properties.name.maxLength, 200);
 });

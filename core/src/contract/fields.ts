@@ -14,7 +14,9 @@ export const text = (maxLength: number) =>
       error: 'tooLong',
       abort: true,
     })
-    .refine(value => STORABLE.test(value), 'badCharacters');
+    .refine(value => STORABLE.test(value), 'badCharacters')
+    // For the OpenAPI description, which can't see into a refinement.
+    .meta({ maxLength });
 
 export const requiredText = (maxLength: number) =>
   text(maxLength).refine(value => value.trim() !== '', 'required');

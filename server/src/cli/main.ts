@@ -5,6 +5,7 @@ import { backupCommand } from './backupCommand';
 import { demoCommand } from './demoCommand';
 import { exportCommand } from './exportCommand';
 import { importCommand } from './importCommand';
+import { openApiCommand } from './openApiCommand';
 import { restoreCommand } from './restoreCommand';
 import { serveCommand } from './serveCommand';
 import { ticketCommand } from './ticketCommand';
@@ -18,6 +19,7 @@ const COMMANDS = [
   ticketCommand,
   backupCommand,
   restoreCommand,
+  openApiCommand,
 ];
 
 /** The system's own errors, such as a full disk, already name their cause and path. */

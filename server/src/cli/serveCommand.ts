@@ -24,8 +24,9 @@ export const serveCommand = new Command('serve')
     await withContext(
       options,
       context =>
-        serveUntilStopped(context, options, address => {
-          context.print(`Conference Congress is listening on ${address}`);
+        serveUntilStopped(context, options, ({ listening, app }) => {
+          context.print(`Conference Congress is listening on ${listening}`);
+          context.print(`Open the app at ${app}`);
           if (!context.settings.SMTP_URL) {
             context.print(
               "SMTP_URL isn't set, so no mail is sent and sign-in codes are printed here.",

@@ -4,9 +4,17 @@ import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { InvalidArgumentError, Option } from 'commander';
+import { WEB_APP_PATH } from '@congress/core/contract/paths';
 import type { Context } from '../context';
 
 export const LOOPBACK = '127.0.0.1';
+const ON_LOCALHOST = [LOOPBACK, '::1', '0.0.0.0', '::'];
+
+interface Addresses {
+  listening: string;
+  /** Where users open the web app. */
+  app: string;
+}
 
 /** The package holds the web build beside its bundled code; a checkout has it in the app's folder. */
 const WEB_ROOT = fileURLToPath(
@@ -30,7 +38,7 @@ export const portOption = () =>
 export async function serveUntilStopped(
   context: Context,
   { port, host }: { port: number; host: string },
-  onListening: (address: string) => Promise<void> | void,
+  onListening: (addresses: Addresses) => Promise<void> | void,
 ) {
   const { startServer } = await import('../http/server');
   const hasWebApp = existsSync(join(WEB_ROOT, 'index.html'));
@@ -51,9 +59,14 @@ export async function serveUntilStopped(
         'The web app isn\'t built, so only the API is served. "npm run build" builds it.',
       );
     }
-    await onListening(
-      `http://${isIPv6(host) ? `[${host}]` : host}:${server.port}`,
-    );
+    const originAt = (name: string) =>
+      `http://${isIPv6(name) ? `[${name}]` : name}:${server.port}`;
+    // Passkeys can't be bound to an IP address.
+    const forUsers = originAt(ON_LOCALHOST.includes(host) ? 'localhost' : host);
+    await onListening({
+      listening: originAt(host),
+      app: new URL(WEB_APP_PATH, context.settings.PUBLIC_URL ?? forUsers).href,
+    });
     await stopped;
   } finally {
     await server.close();
