@@ -11,7 +11,13 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 export async function connectPostgres(
   connectionString: string,
 ): Promise<Connection> {
-  const config = { connectionString, connectionTimeoutMillis: 30_000 };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 30_000,
+    // Notices a database whose machine went away without closing the connection.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   // Two pools, so that transactions waiting for a lock can't starve reads.
   const pools = [new pg.Pool(config), new pg.Pool(config)] as const;
   for (const pool of pools) {
