@@ -1,5 +1,5 @@
 import type { Ticket } from '@congress/core/contract/congresses';
-import { cached } from '../cached';
+import { cached, UNTIL_CLEARED } from '../cached';
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import { Refusal } from '../refusal';
@@ -35,7 +35,7 @@ export function createGate(context: Context) {
         ? null
         : rows.filter((row): row is Membership => row.congressId !== null);
     },
-    { max: REMEMBERED },
+    { max: REMEMBERED, ...UNTIL_CLEARED },
   );
   context.events.subscribe(({ audience, event }) => {
     if (event.type === 'access.changed' && 'userId' in audience) {

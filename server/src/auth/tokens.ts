@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Tokens } from '@congress/core/contract/accounts';
 import { DAY, MINUTE, SECOND } from '@congress/core/time/zone';
@@ -13,6 +14,9 @@ export interface Bearer {
   userId: string;
   expiresAt: number;
 }
+
+export const bearerTokenIn = ({ authorization }: IncomingHttpHeaders) =>
+  authorization?.replace(/^Bearer /i, '');
 
 export const signAccessToken = (context: Context, userId: string) =>
   new SignJWT()

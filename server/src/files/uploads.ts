@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
+import { IncomingMessage } from 'node:http';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -23,23 +24,33 @@ export async function receiveFile(
   path: string,
   limit: number,
 ) {
+  const declared =
+    source instanceof IncomingMessage && source.headers['content-length'];
   let size = 0;
-  await mkdir(dirname(path), { recursive: true });
-  // The source outlives a refusal, which still has to be sent over its connection.
-  await pipeline(
-    source.iterator({ destroyOnReturn: false }),
-    async function* count(chunks: AsyncIterable<Buffer>) {
-      for await (const chunk of chunks) {
-        size += chunk.length;
-        if (size > limit) {
-          throw tooLarge(limit);
+  try {
+    if (Number(declared) > limit) {
+      throw tooLarge(limit);
+    }
+    await mkdir(dirname(path), { recursive: true });
+    // The source outlives a refusal, which still has to be sent over its connection.
+    await pipeline(
+      source.iterator({ destroyOnReturn: false }),
+      async function* count(chunks: AsyncIterable<Buffer>) {
+        for await (const chunk of chunks) {
+          size += chunk.length;
+          if (size > limit) {
+            throw tooLarge(limit);
+          }
+          yield chunk;
         }
-        yield chunk;
-      }
-    },
-    createWriteStream(path, { flush: true }),
-  );
-  return size;
+      },
+      createWriteStream(path, { flush: true }),
+    );
+    return size;
+  } finally {
+    // A browser reads no answer until it has sent all, so the rest is read and thrown away.
+    source.resume();
+  }
 }
 
 async function describe(

@@ -7,6 +7,7 @@ import type {
   RouteOutput,
 } from '@congress/core/contract/route';
 import type { Gate, Membership } from '../auth/gate';
+import { bearerTokenIn } from '../auth/tokens';
 import { Refusal } from '../refusal';
 
 type Call<R extends Route> = ParsedInput<R> & {
@@ -53,14 +54,6 @@ export function createRouter(fastify: FastifyInstance, gate: Gate) {
     (_request, stream, done) => done(null, stream),
   );
 
-  async function identify(request: FastifyRequest) {
-    request.userId = (
-      await gate.identify(
-        request.headers.authorization?.replace(/^Bearer /i, ''),
-      )
-    ).userId;
-  }
-
   const route: AddRoute = (name, handler) => {
     const definition: Route = routes[name];
     const { access } = definition;
@@ -71,7 +64,8 @@ export function createRouter(fastify: FastifyInstance, gate: Gate) {
         : null;
     /** Runs before the body is read, so an outsider's is never parsed. */
     async function guard(request: FastifyRequest) {
-      await identify(request);
+      const bearer = await gate.identify(bearerTokenIn(request.headers));
+      request.userId = bearer.userId;
       const congressId = congressIdIn(request.params);
       request.membership =
         congressId === undefined ? null : await admit(request, congressId);

@@ -1,44 +1,24 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { WebSocket } from 'ws';
-import {
-  clientEvent,
-  type ClientEvent,
-  type ServerEvent,
-} from '@congress/core/contract/events';
+import type { ClientEvent } from '@congress/core/contract/events';
 import { SOCKET_UNAUTHORIZED } from '@congress/core/contract/paths';
 import type { Gate } from '../auth/gate';
-import type { Bearer } from '../auth/tokens';
 import type { Context } from '../context';
 import type { Background } from '../http/background';
 import { Refusal } from '../refusal';
-
-export interface Client extends Bearer {
-  socket: WebSocket;
-  congressIds: string[];
-  /** Set while `congressIds` is being read again. */
-  readingAccess?: Promise<void>;
-  heardAt: number;
-}
-
-type Handler<Type extends ClientEvent['type']> = (
-  event: Extract<ClientEvent, { type: Type }>,
-  caller: { userId: string; reply(event: ServerEvent): void },
-) => Promise<void> | void;
+import {
+  Client,
+  dropIfNotReading,
+  frameOf,
+  SOCKET_SERVER_ERROR,
+} from './client';
+import { handleFrame, readInOrder, type Handler } from './frames';
 
 export type Hub = ReturnType<typeof createHub>;
 
-/** A client that reads this little of what we send is dropped; it catches up on reconnecting. */
-const MOST_BUFFERED_BYTES = 2 ** 20;
-const MOST_WAITING_FRAMES = 1000;
-
-const frameOf = (event: ServerEvent) => Buffer.from(JSON.stringify(event));
-
-function parseFrame(frame: string): unknown {
-  try {
-    return JSON.parse(frame);
-  } catch {
-    return null;
-  }
-}
+/** One more takes the place of the oldest. */
+export const MOST_SOCKETS_A_USER = 20;
+const SENDS_A_TURN = 200;
 
 /** This process's open sockets: who gets which event, and who handles theirs. */
 export function createHub(
@@ -46,170 +26,101 @@ export function createHub(
   gate: Gate,
   { inBackground }: Background,
 ) {
-  const byUser = new Map<string, Set<Client>>();
-  const handlers = new Map<string, Handler<ClientEvent['type']>>();
-  let probes = 0;
-  const clients = () => [...byUser.values()].flatMap(devices => [...devices]);
+  const clients = new Set<Client>();
+  const byUser = new Map<string, Client[]>();
+  const handlers = new Map<string, Handler>();
   const clientsOf = (userId: string) => byUser.get(userId) ?? [];
+  let broadcasts = Promise.resolve();
 
-  function send({ socket, expiresAt }: Client, frame: Buffer) {
-    if (expiresAt <= context.now()) {
-      socket.close(SOCKET_UNAUTHORIZED);
-    } else if (socket.bufferedAmount > MOST_BUFFERED_BYTES) {
-      socket.terminate();
-    } else {
-      socket.send(frame, { binary: false });
-    }
+  function add(client: Client) {
+    const { userId } = client.bearer;
+    clientsOf(userId).at(-MOST_SOCKETS_A_USER)?.socket.terminate();
+    clients.add(client);
+    byUser.set(userId, [...clientsOf(userId), client]);
+    client.socket.once('close', () => {
+      clients.delete(client);
+      const others = clientsOf(userId).filter(each => each !== client);
+      if (others.length > 0) {
+        byUser.set(userId, others);
+      } else {
+        byUser.delete(userId);
+      }
+    });
   }
 
-  function readAccess(client: Client) {
-    const reading = Promise.resolve(client.readingAccess)
-      .then(() => gate.membershipsOf(client.userId))
-      .then(memberships => {
-        client.congressIds = (memberships ?? [])
-          .filter(each => each.status !== 'revoked')
-          .map(each => each.congressId);
-        if (!memberships) {
-          client.socket.close(SOCKET_UNAUTHORIZED);
-        }
-      })
-      .catch(() => client.socket.terminate())
-      .finally(() => {
-        if (client.readingAccess === reading) {
-          client.readingAccess = undefined;
-        }
-      });
-    client.readingAccess = reading;
-    return reading;
-  }
-
-  /** An event about a congress waits until we know whether the client's ticket still holds. */
-  function deliver(client: Client, frame: Buffer, congressId?: string) {
-    if (congressId && client.readingAccess) {
-      void client.readingAccess.then(() => deliver(client, frame, congressId));
-    } else if (!congressId || client.congressIds.includes(congressId)) {
-      send(client, frame);
+  /** Chat and requests go on while thousands are being told. */
+  async function broadcast(frame: Buffer, congressId: string) {
+    let count = 0;
+    for (const client of clients) {
+      client.send(frame, congressId);
+      if (++count % SENDS_A_TURN === 0) {
+        await letOthersRun();
+      }
     }
   }
 
   context.events.subscribe(({ audience, event }) => {
-    const receivers =
-      'userId' in audience ? clientsOf(audience.userId) : clients();
-    const { congressId } = { congressId: undefined, ...event, ...audience };
-    const frame = frameOf(event);
-    for (const client of receivers) {
-      deliver(client, frame, congressId);
+    if ('congressId' in audience) {
+      broadcasts = broadcasts.then(() =>
+        inBackground('Sending an event', () =>
+          broadcast(frameOf(event), audience.congressId),
+        ),
+      );
+      return;
+    }
+    for (const client of clientsOf(audience.userId)) {
+      client.send(
+        frameOf(event),
+        'congressId' in event ? event.congressId : undefined,
+      );
       if (event.type === 'access.changed') {
-        void readAccess(client);
+        void client.readAccess(gate);
       }
     }
   });
 
-  async function handle(client: Client, frame: string) {
-    const reply = (event: ServerEvent) => send(client, frameOf(event));
-    if (client.expiresAt <= context.now()) {
-      client.socket.close(SOCKET_UNAUTHORIZED);
-    }
-    if (client.socket.readyState !== client.socket.OPEN) {
-      return;
-    }
-    const sent = parseFrame(frame);
-    try {
-      const { data: event, error } = clientEvent.safeParse(sent);
-      if (error) {
-        throw new Refusal(
-          'invalid',
-          error.issues
-            .map(issue => `${issue.path.join('.')}: ${issue.message}`)
-            .join('; '),
-        );
-      }
-      await handlers.get(event.type)?.(event, { userId: client.userId, reply });
-    } catch (error) {
-      if (!(error instanceof Refusal)) {
-        // Later frames must not overtake this one; the client resends them all in order.
-        client.socket.close(1011);
-        throw error;
-      }
-      const clientId = (sent as { clientId?: unknown } | null)?.clientId;
-      reply({
-        type: 'refused',
-        code: error.code,
-        message: error.message,
-        ...(typeof clientId === 'string' && { clientId }),
-      });
-    }
-  }
-
   async function admit(socket: WebSocket, token: string | undefined) {
     const bearer = await gate.identify(token).catch((error: unknown) => {
-      socket.close(error instanceof Refusal ? SOCKET_UNAUTHORIZED : 1011);
+      socket.close(
+        error instanceof Refusal ? SOCKET_UNAUTHORIZED : SOCKET_SERVER_ERROR,
+      );
     });
     if (!bearer || socket.readyState !== socket.OPEN) {
       return null;
     }
-    const client: Client = {
-      ...bearer,
-      socket,
-      congressIds: [],
-      heardAt: context.now(),
-    };
-    const devices = byUser.get(client.userId) ?? new Set();
-    byUser.set(client.userId, devices.add(client));
-    socket.once(
-      'close',
-      () =>
-        devices.delete(client) &&
-        devices.size === 0 &&
-        byUser.delete(client.userId),
-    );
-    await readAccess(client);
-    send(client, frameOf({ type: 'ready' }));
+    const client = new Client(socket, bearer, context.now);
+    add(client);
+    void client.readAccess(gate);
+    client.send(frameOf({ type: 'ready' }));
     return client;
   }
 
   return {
-    clients,
+    accept(socket: WebSocket, token: string | undefined) {
+      const admitted = admit(socket, token);
+      // ws answers these by itself, and the answers could pile up unread.
+      socket.on('ping', () => dropIfNotReading(socket));
+      readInOrder(socket, async frame => {
+        const client = await admitted;
+        if (client) {
+          await inBackground('A socket event', () =>
+            handleFrame(client, frame, handlers),
+          );
+        }
+      });
+    },
+    on<Type extends ClientEvent['type']>(type: Type, handler: Handler<Type>) {
+      handlers.set(type, handler as unknown as Handler);
+    },
     /**
      * Calls back if one of the user's sockets here has received all that was sent so far.
      * An open socket alone proves nothing: a suspended phone's looks open for a minute.
      */
     whenReceived(userId: string, received: () => void) {
-      for (const { socket } of clientsOf(userId)) {
-        const probe = ++probes;
-        socket.on('pong', function onPong(answer) {
-          if (Number(String(answer)) >= probe) {
-            socket.off('pong', onPong);
-            received();
-          }
-        });
-        socket.setMaxListeners(0).ping(String(probe));
-      }
+      clientsOf(userId).forEach(client => client.whenReceived(received));
     },
-    on<Type extends ClientEvent['type']>(type: Type, handler: Handler<Type>) {
-      handlers.set(type, handler as unknown as Handler<ClientEvent['type']>);
-    },
-    /** A socket's frames are handled one at a time, in order. */
-    accept(socket: WebSocket, token: string | undefined) {
-      const admitted = admit(socket, token).catch(() => socket.close(1011));
-      let queue: Promise<unknown> = admitted;
-      let waiting = 0;
-      socket.on('message', frame => {
-        if (++waiting > MOST_WAITING_FRAMES) {
-          socket.terminate();
-          return;
-        }
-        queue = queue.then(async () => {
-          const client = await admitted;
-          if (client) {
-            client.heardAt = context.now();
-            await inBackground('A socket event', () =>
-              handle(client, String(frame)),
-            );
-          }
-          waiting--;
-        });
-      });
+    closeStale() {
+      clients.forEach(client => client.closeIfStale());
     },
   };
 }
