@@ -10,7 +10,7 @@ export function Chip({
   selected = false,
   icon: Symbol,
   ...props
-}: TouchableProps & { selected?: boolean; icon?: Icon }) {
+}: TouchableProps & { label: string; selected?: boolean; icon?: Icon }) {
   const styles = useStyles();
   const colors = useColors();
   const color = selected ? 'onPrimary' : 'text';

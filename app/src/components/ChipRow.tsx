@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../styles/spacing';
 
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow(
+  props: ComponentProps<typeof ScrollView> & { ref?: Ref<ScrollView> },
+) {
   return (
     <ScrollView
       horizontal
@@ -10,9 +12,8 @@ export function ChipRow({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

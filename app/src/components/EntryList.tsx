@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ComponentProps } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { Speaker } from '@congress/core/programme/model';
 import { useSettled } from '../shared/utils/useSettled';
 import { spacing } from '../styles/spacing';
@@ -43,7 +43,12 @@ function Item({ item }: { item: ListItem }) {
   );
 }
 
+/** How far beyond the screen rows are drawn, once those on it are painted. */
+const DRAW_DISTANCE = 250;
+/** Each batch costs a layout pass, and FlashList starts with two rows. */
 const FIRST_BATCH = { initialDrawBatchSize: 8 };
+// A browser would also take the list's return to its top for a drag.
+const ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
 const renderItem = ({ item }: { item: ListItem }) => <Item item={item} />;
 const keyOf = (item: ListItem) => item.key;
 const kindOf = (item: ListItem) => item.kind;
@@ -76,8 +81,9 @@ export function EntryList({ items, stickyHeadings, topOn, ...props }: Props) {
       ref={list}
       maintainVisibleContentPosition={{ disabled: topOn !== undefined }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={ON_DRAG}
       stickyHeaderIndices={sticky}
-      drawDistance={isSettled ? 250 : 0}
+      drawDistance={isSettled ? DRAW_DISTANCE : 0}
       maxItemsInRecyclePool={2}
       overrideProps={FIRST_BATCH}
       {...props}

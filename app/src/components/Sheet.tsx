@@ -21,6 +21,8 @@ interface Props {
   children: ReactNode;
   footer?: ReactNode;
   visible?: boolean;
+  /** Keeps its full height, for content that changes while it is open. */
+  tall?: boolean;
 }
 
 export function Sheet({
@@ -29,6 +31,7 @@ export function Sheet({
   children,
   footer,
   visible = true,
+  tall,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -47,7 +50,9 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}
+        >
           <View style={styles.head}>
             <AppText
               role="heading"
@@ -91,6 +96,7 @@ const useStyles = makeStyles(colors => ({
     borderTopLeftRadius: radius.pill,
     borderTopRightRadius: radius.pill,
   },
+  tall: { flex: 1 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -82,7 +82,7 @@ export function acceptsFor(
     (!filters.hidePast || !isPast(session, talk));
 }
 
-/** For each of a facet's values, how many of `entries` it holds under the other filters. */
+/** For each of a facet's values that is chosen or among `entries`, how many of them it holds under the other filters. */
 export function facetCounts(
   entries: readonly { session: Session; talk: Talk | null }[],
   facet: Facet,
@@ -90,17 +90,14 @@ export function facetCounts(
   context: FilterContext,
 ) {
   const accepts = acceptsFor({ ...filters, [facet]: [] }, context);
-  const counts = new Map<string, number>();
-  for (const session of context.programme.sessions) {
-    const value = facetValueOf(session, facet);
-    if (value !== null) {
-      counts.set(value, 0);
-    }
-  }
+  const counts = new Map(filters[facet].map(value => [value, 0]));
   for (const { session, talk } of entries) {
     const value = facetValueOf(session, facet);
-    if (value !== null && accepts(session, talk)) {
-      counts.set(value, (counts.get(value) ?? 0) + 1);
+    if (value !== null) {
+      counts.set(
+        value,
+        (counts.get(value) ?? 0) + Number(accepts(session, talk)),
+      );
     }
   }
   return counts;

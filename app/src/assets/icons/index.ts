@@ -22,3 +22,6 @@ export { default as ConsoleIcon } from 'lucide-react-native/icons/wrench';
 export { default as SwitchIcon } from 'lucide-react-native/icons/arrow-left-right';
 export { default as ChangesIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as OfflineIcon } from 'lucide-react-native/icons/wifi-off';
+export { default as GridIcon } from 'lucide-react-native/icons/layout-grid';
+export { default as ListIcon } from 'lucide-react-native/icons/list';
+export { default as FilterIcon } from 'lucide-react-native/icons/sliders-horizontal';

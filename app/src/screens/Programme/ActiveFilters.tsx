@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FACETS,
@@ -18,7 +19,11 @@ interface Props {
 }
 
 /** Each filter that is on, as a chip that turns it off. */
-export function ActiveFilters({ programme, filters, onChange }: Props) {
+export const ActiveFilters = memo(function Chips({
+  programme,
+  filters,
+  onChange,
+}: Props) {
   const { t } = useTranslation();
   const chips = [
     ...(['starredOnly', 'hidePast'] as const)
@@ -58,4 +63,4 @@ export function ActiveFilters({ programme, filters, onChange }: Props) {
       </ChipRow>
     )
   );
-}
+});

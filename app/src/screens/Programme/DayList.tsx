@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { groupBy } from '@congress/core/collections';
-import type { Day, Instant, Session } from '@congress/core/programme/model';
+import type { Instant, Session } from '@congress/core/programme/model';
 import { sessionToOpenAt } from '@congress/core/programme/phase';
 import type { Programme } from '@congress/core/programme/programme';
 import { EntryList, type ListItem } from '../../components/EntryList';
@@ -8,17 +8,14 @@ import { useAppDispatch } from '../../shared/redux/hooks';
 import { syncNow } from '../../shared/redux/sync';
 import { useFormat } from '../../shared/utils/useFormat';
 
-const KEEP_PLACE = { disabled: false };
-
 interface Props {
-  day: Day | null;
   sessions: Session[];
   programme: Programme;
   /** Null unless the day is today. */
   now: Instant | null;
 }
 
-export function DayList({ programme: { zone }, day, sessions, now }: Props) {
+export function DayList({ programme: { zone }, sessions, now }: Props) {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const [refreshing, setRefreshing] = useState(false);
@@ -53,8 +50,6 @@ export function DayList({ programme: { zone }, day, sessions, now }: Props) {
       testID="programme-list"
       items={items}
       stickyHeadings
-      topOn={now === null && day ? day : undefined}
-      maintainVisibleContentPosition={KEEP_PLACE}
       initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
       refreshing={refreshing}
       onRefresh={refresh}

@@ -1,12 +1,12 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Session } from '@congress/core/programme/model';
 import { roomNameOf, type Programme } from '@congress/core/programme/programme';
 import { AppText } from '../../components/AppText';
 import { StarButton } from '../../components/StarButton';
 import { Touchable } from '../../components/Touchable';
-import { useAppSelector } from '../../shared/redux/hooks';
-import { selectIsStarred } from '../../shared/redux/stars';
+import { useEntryMarks } from '../../shared/utils/useEntryMarks';
 import { useFormat } from '../../shared/utils/useFormat';
 import { useOpen } from '../../shared/utils/useOpen';
 import { spacing } from '../../styles/spacing';
@@ -29,19 +29,29 @@ export const GridCell = memo(function Cell({
   lines,
   ...box
 }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const open = useOpen();
   const { id, title } = session;
-  const starred = useAppSelector(state => selectIsStarred(state, id));
+  const { starred, starredTalks, clashWords, spoken } = useEntryMarks(id, t);
   const time = useFormat().span(session, programme.zone);
-  const showsTime = lines > 2;
+  const room = roomNameOf(programme, session);
+  const mark = lines > 1 && (clashWords || starredTalks);
+  const showsTime = lines > (mark ? 3 : 2);
   return (
     <View
       testID="grid-cell"
-      style={[styles.cell, starred && styles.starred, box]}
+      style={[
+        styles.cell,
+        (starred || starredTalks) && styles.chosen,
+        clashWords && styles.clashing,
+        box,
+      ]}
     >
       <Touchable
-        label={[title, time, roomNameOf(programme, session) ?? ''].join(', ')}
+        label={[title, time, room, starredTalks, ...spoken]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => open('Session', id)}
         style={styles.body}
       >
@@ -53,14 +63,22 @@ export const GridCell = memo(function Cell({
         <AppText
           size={12}
           weight="medium"
-          numberOfLines={lines - Number(showsTime)}
+          numberOfLines={lines - Number(showsTime) - Number(Boolean(mark))}
         >
           {title}
         </AppText>
+        {mark && (
+          <AppText
+            size={12}
+            weight="bold"
+            color={clashWords ? 'danger' : 'onTint'}
+            numberOfLines={1}
+          >
+            {mark}
+          </AppText>
+        )}
       </Touchable>
-      <View>
-        <StarButton id={id} title={title} />
-      </View>
+      <StarButton id={id} title={title} style={styles.star} />
     </View>
   );
 });
@@ -75,6 +93,8 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  starred: { backgroundColor: colors.tint, borderColor: colors.accent },
+  chosen: { backgroundColor: colors.tint, borderColor: colors.accent },
+  clashing: { backgroundColor: colors.dangerTint, borderColor: colors.danger },
   body: { flex: 1, paddingLeft: spacing.sm, paddingTop: spacing.xs },
+  star: { alignSelf: 'flex-start' },
 }));

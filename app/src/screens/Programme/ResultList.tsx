@@ -9,6 +9,8 @@ type Group = (typeof GROUPS)[number];
 
 /** So that the next group is in reach. */
 const SHOWN_AT_FIRST = 5;
+/** The last group's other rows, which can be thousands, wait until these are scrolled through. */
+const SHOWN_OF_LAST = 40;
 
 /** The group with the best match comes first. */
 export function ResultList({
@@ -19,8 +21,13 @@ export function ResultList({
   query: string;
 }) {
   const { t } = useTranslation();
-  const [opened, setOpened] = useState<Group[]>([]);
-  const items = useMemo(() => {
+  const [opened, setOpened] = useState({ query, groups: [] as Group[] });
+  const { items, openLast } = useMemo(() => {
+    const whole = opened.query === query ? opened.groups : [];
+    const open = (group?: Group) =>
+      group &&
+      !whole.includes(group) &&
+      setOpened({ query, groups: [...whole, group] });
     const terms = termsOf(query);
     const entry = ({ session, talk }: EntryHit): ListItem => {
       const { id } = talk ?? session;
@@ -29,15 +36,16 @@ export function ResultList({
     };
     const best = (group: Group) => results[group][0]?.score ?? 0;
     const groups = GROUPS.filter(best).sort((a, b) => best(b) - best(a));
-    return groups.flatMap((group, position): ListItem[] => {
+    const last = groups[groups.length - 1];
+    const rowsOf = (group: Group): ListItem[] => {
       const n = results[group].length;
-      const isWhole = opened.includes(group) || position === groups.length - 1;
-      const shown = isWhole ? n : SHOWN_AT_FIRST;
+      const atFirst = group === last ? SHOWN_OF_LAST : SHOWN_AT_FIRST;
+      const shown = whole.includes(group) ? n : atFirst;
       const more: ListItem = {
         kind: 'action',
         key: `all-${group}`,
         label: t('programme.showAll', { n }),
-        onPress: () => setOpened([...opened, group]),
+        onPress: () => open(group),
       };
       return [
         { kind: 'heading', key: group, text: t(`programme.${group}`, { n }) },
@@ -50,7 +58,15 @@ export function ResultList({
           : results[group].slice(0, shown).map(entry)),
         ...(shown < n ? [more] : []),
       ];
-    });
+    };
+    return { items: groups.flatMap(rowsOf), openLast: () => open(last) };
   }, [results, query, opened, t]);
-  return <EntryList items={items} topOn={query} />;
+  return (
+    <EntryList
+      items={items}
+      topOn={query}
+      onEndReached={openLast}
+      onEndReachedThreshold={1}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   acceptsFor,
   activeFilterCount,
@@ -12,19 +12,26 @@ import { search } from '@congress/core/search/search';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectStarredIds } from '../../shared/redux/stars';
 import { useMinute } from '../../shared/utils/useMinute';
-import { useSearchIndex } from '../../shared/utils/useSearchIndex';
+import {
+  coversAbstracts,
+  useSearchIndex,
+} from '../../shared/utils/useSearchIndex';
 
 const NO_STARS: ReadonlySet<string> = new Set();
+
+export type Found = ReturnType<typeof useFinding>['found'];
 
 /** The user's day, words and filters, and what they select. */
 export function useFinding(programme: Programme) {
   const now = useMinute();
-  const index = useSearchIndex(programme);
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+  const latestIndex = useSearchIndex(programme);
+  const index = query ? latestIndex : null;
   const [chosenDay, setChosenDay] = useState(() =>
     openingDayOf(programme, now),
   );
   const [searchDay, setSearchDay] = useState<Day | null>(null);
-  const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   // Stars and the time count only under their filters, so that a star redraws one row.
   const starredIds = useAppSelector(state =>
@@ -36,54 +43,67 @@ export function useFinding(programme: Programme) {
     [programme, starredIds, cutOff],
   );
 
-  const isSearching = query.trim() !== '';
-  const listDay =
-    chosenDay && programme.sessionsByDay.has(chosenDay)
-      ? chosenDay
-      : openingDayOf(programme, now);
-  const day = isSearching ? searchDay : listDay;
-  const ofDay = day ? programme.sessionsByDay.get(day) : undefined;
+  // A sync can take the chosen day away.
+  const ifHeld = (day: Day | null) =>
+    day && programme.sessionsByDay.has(day) ? day : null;
+  const day = query
+    ? ifHeld(searchDay)
+    : (ifHeld(chosenDay) ?? openingDayOf(programme, now));
 
-  const { sessions, results, unfiltered } = useMemo(() => {
-    const accepts = acceptsFor(filters, context);
-    const inDay = ofDay && new Set(ofDay);
-    const onDay: Accepts = session => !inDay || inDay.has(session);
-    const isNarrowed = inDay || activeFilterCount(filters) > 0;
-    const find = (wanted?: Accepts) =>
-      isSearching && index ? search(index, programme, query, wanted) : null;
+  const { ofDay, find } = useMemo(() => {
+    const sessions = (day && programme.sessionsByDay.get(day)) || [];
+    const onDay = new Set(sessions);
     return {
-      sessions: (ofDay ?? []).filter(session => accepts(session, null)),
-      results: find(
-        isNarrowed
-          ? (...entry) => onDay(...entry) && accepts(...entry)
-          : undefined,
-      ),
-      unfiltered() {
-        const found = find(onDay);
-        return found
-          ? [...found.sessions, ...found.talks]
-          : (ofDay ?? []).map(session => ({ session, talk: null }));
-      },
+      ofDay: sessions,
+      find: (accepts?: Accepts) =>
+        index &&
+        search(
+          index,
+          programme,
+          query,
+          day
+            ? (session, talk) =>
+                onDay.has(session) && (accepts?.(session, talk) ?? true)
+            : accepts,
+        ),
     };
-  }, [programme, index, query, isSearching, ofDay, filters, context]);
+  }, [programme, index, query, day]);
+
+  const found = useMemo(() => {
+    const accepts = acceptsFor(filters, context);
+    return {
+      programme,
+      day,
+      filters,
+      query,
+      lacksAbstracts: index && !coversAbstracts(index),
+      sessions: ofDay.filter(session => accepts(session, null)),
+      results: find(activeFilterCount(filters) > 0 ? accepts : undefined),
+    };
+  }, [programme, day, filters, query, index, ofDay, find, context]);
+
+  const unfiltered = useCallback(() => {
+    const results = find();
+    return results
+      ? [...results.sessions, ...results.talks]
+      : ofDay.map(session => ({ session, talk: null }));
+  }, [find, ofDay]);
 
   return {
     now,
-    day,
-    setDay: isSearching ? setSearchDay : setChosenDay,
-    query,
+    found,
+    unfiltered,
+    setDay: query ? setSearchDay : setChosenDay,
+    query: typed,
     setQuery(text: string) {
-      setQuery(text);
+      setTyped(text);
       if (text === '') {
         setSearchDay(null);
       }
     },
-    isSearching,
+    isSearching: query !== '',
     filters,
     setFilters,
     context,
-    sessions,
-    results,
-    unfiltered,
   };
 }

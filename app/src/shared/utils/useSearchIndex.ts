@@ -9,6 +9,8 @@ import { useAppSelector } from '../redux/hooks';
 import { selectTexts } from '../redux/programme';
 
 const SLICE_MS = 8;
+/** Lets the screen that asked paint first. */
+const START_AFTER = 100;
 const NO_TEXTS: Texts = {};
 
 interface Source {
@@ -25,10 +27,13 @@ const listeners = new Set<() => void>();
 const isOfCongress = (source: Source | null, programme: Programme) =>
   source?.programme.venue.congress.id === programme.venue.congress.id;
 
+const pause = (ms: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, ms));
+
 async function build(source: Source) {
   const steps = indexInSteps(source.programme, source.texts);
   while (isOfCongress(wanted, source.programme)) {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await pause(0);
     for (const until = Date.now() + SLICE_MS; Date.now() < until;) {
       const step = steps.next();
       if (step.done) {
@@ -42,6 +47,7 @@ async function build(source: Source) {
 
 async function catchUp() {
   building = true;
+  await pause(START_AFTER);
   while (
     wanted &&
     (wanted.programme !== built?.programme || wanted.texts !== built.texts)
@@ -74,3 +80,7 @@ export function useSearchIndex(programme: Programme) {
     built && isOfCongress(built, programme) ? built.index : null,
   );
 }
+
+/** False while `index` holds only titles and names. */
+export const coversAbstracts = (index: SearchIndex) =>
+  index === built?.index && built.texts !== NO_TEXTS;
