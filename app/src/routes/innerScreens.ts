@@ -1,3 +1,4 @@
+import { forOrganizers } from '../screens/Console/parts/forOrganizers';
 import { agendaScreens } from './agendaRoutes';
 import { consoleScreens } from './consoleRoutes';
 import { onDemand } from './onDemand';
@@ -16,7 +17,7 @@ export const innerScreens = {
   ),
   Conversation: onDemand(() => import('../screens/Chats/ConversationScreen')),
   InfoCenter: onDemand(() => import('../screens/InfoCenter/InfoCenterScreen')),
-  AnnouncementsEditor: onDemand(
+  AnnouncementsEditor: forOrganizers(
     () => import('../screens/InfoCenter/AnnouncementsEditorScreen'),
   ),
   Floorplan: onDemand(() => import('../screens/Floorplan/FloorplanScreen')),
