@@ -1,5 +1,8 @@
+import { gzipSync } from 'node:zlib';
+import { MINUTE } from '@congress/core/time/zone';
 import { cached } from '../cached';
 import type { Feature } from '../http/feature';
+import { sendGzippedJson } from '../http/gzippedJson';
 import {
   deleteAnnouncement,
   listAnnouncements,
@@ -11,12 +14,12 @@ export const announcementFeature: Feature = ({ context, route }) => {
   // Every device asks at every sync, and all get the same bytes.
   const replies = cached(
     async congressId =>
-      Buffer.from(
+      gzipSync(
         JSON.stringify({
           announcements: await listAnnouncements(context.db, congressId),
         }),
       ),
-    { max: 100 },
+    { max: 100, ttl: 10 * MINUTE },
   );
   context.events.subscribe(({ audience, event }) => {
     if (event.type.startsWith('announcement.') && 'congressId' in audience) {
@@ -25,9 +28,7 @@ export const announcementFeature: Feature = ({ context, route }) => {
   });
 
   route('listAnnouncements', async ({ params, reply }) =>
-    reply
-      .type('application/json; charset=utf-8')
-      .send(await replies.get(params.congressId)),
+    sendGzippedJson(reply, await replies.get(params.congressId)),
   );
   route('postAnnouncement', ({ params, body }) =>
     context.write(transaction =>

@@ -3,6 +3,7 @@ import type { Conversation, Message } from '@congress/core/contract/chat';
 import { toIso } from '@congress/core/time/zone';
 import type { Transaction } from '../context';
 import type { Db, Tables } from '../database/connection';
+import { prepared } from '../database/prepared';
 import {
   JOINED_PERSON_COLUMNS,
   joinedPerson,
@@ -24,20 +25,19 @@ export const messageOf = (row: Tables['messages']): Message => ({
   sentAt: toIso(row.sentAt),
 });
 
+const membersNamed = prepared((db, conversationId: string, userId: string) =>
+  db
+    .selectFrom('conversationMembers')
+    .selectAll()
+    .where(where => where.and({ conversationId, userId })),
+);
+
 /** Another's conversation looks like no conversation at all. */
 export const memberOf = async (
   db: Db,
   conversationId: string,
   userId: string,
-) =>
-  found(
-    await db
-      .selectFrom('conversationMembers')
-      .selectAll()
-      .where(where => where.and({ conversationId, userId }))
-      .executeTakeFirst(),
-    'conversation',
-  );
+) => found((await membersNamed(db, conversationId, userId))[0], 'conversation');
 
 export async function findConversationWith(db: Db, pair: Pair) {
   const row = await db
@@ -75,20 +75,11 @@ export async function openConversation({ db }: Transaction, pair: Pair) {
   return conversationId;
 }
 
-export async function listConversations(
-  db: Db,
-  congressId: string,
-  userId: string,
-): Promise<Conversation[]> {
-  const members = db
+const conversationsIn = prepared((db, congressId: string, userId: string) =>
+  db
     .selectFrom('conversationMembers as mine')
     .where('mine.userId', '=', userId)
-    .where('mine.congressId', '=', congressId);
-  // Most devices have no chats, and every sync asks.
-  if (!(await members.select('mine.userId').limit(1).executeTakeFirst())) {
-    return [];
-  }
-  const rows = await members
+    .where('mine.congressId', '=', congressId)
     .innerJoin('messages as last', join =>
       join
         .onRef('last.conversationId', '=', 'mine.conversationId')
@@ -122,8 +113,15 @@ export async function listConversations(
         .as('unread'),
     ])
     .where('blocks.userId', 'is', null)
-    .orderBy('last.sentAt', 'desc')
-    .execute();
+    .orderBy('last.sentAt', 'desc'),
+);
+
+export async function listConversations(
+  db: Db,
+  congressId: string,
+  userId: string,
+): Promise<Conversation[]> {
+  const rows = await conversationsIn(db, congressId, userId);
   return rows.map(row => ({
     id: row.conversationId,
     congressId,

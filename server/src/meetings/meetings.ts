@@ -8,6 +8,7 @@ import {
 import { MINUTE, toIso } from '@congress/core/time/zone';
 import type { Transaction } from '../context';
 import type { Db, Tables } from '../database/connection';
+import { prepared } from '../database/prepared';
 import {
   JOINED_PERSON_COLUMNS,
   joinedPerson,
@@ -57,8 +58,8 @@ export async function readMeeting(db: Db, row: MeetingRow, userId: string) {
   return seenBy(userId, row, personId ? await readPerson(db, personId) : null);
 }
 
-export async function listMeetings(db: Db, congressId: string, userId: string) {
-  const rows = await db
+const meetingsIn = prepared((db, congressId: string, userId: string) =>
+  db
     .selectFrom('meetings')
     .leftJoin('users', join =>
       join.on('users.id', '=', otherThan(userId, 'hostId', 'guestId')),
@@ -67,8 +68,11 @@ export async function listMeetings(db: Db, congressId: string, userId: string) {
     .select(JOINED_PERSON_COLUMNS)
     .where('congressId', '=', congressId)
     .where(where => where.or({ hostId: userId, guestId: userId }))
-    .orderBy('startsAt')
-    .execute();
+    .orderBy('startsAt'),
+);
+
+export async function listMeetings(db: Db, congressId: string, userId: string) {
+  const rows = await meetingsIn(db, congressId, userId);
   return rows.map(row => seenBy(userId, row, joinedPerson(row)));
 }
 

@@ -64,15 +64,19 @@ export async function listConnections(
     .innerJoin('users', join =>
       join.on('users.id', '=', otherThan(userId, 'fromId', 'toId')),
     )
-    .innerJoin('tickets', join =>
-      join
-        .onRef('tickets.userId', '=', 'users.id')
-        .onRef('tickets.congressId', '=', 'connections.congressId'),
-    )
     .select([...PERSON_COLUMNS, 'fromId', 'connections.status'])
     .where('connections.congressId', '=', congressId)
     .where(where => where.or({ fromId: userId, toId: userId }))
-    .where('tickets.status', '!=', 'revoked')
+    // With a join, SQLite would begin with every ticket of the congress.
+    .where(
+      ({ selectFrom }) =>
+        selectFrom('tickets')
+          .select('tickets.status')
+          .whereRef('tickets.userId', '=', 'users.id')
+          .where('tickets.congressId', '=', congressId),
+      '!=',
+      'revoked',
+    )
     .orderBy('searchText')
     .execute();
   return rows
