@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import type { AxiosAdapter, AxiosInstance, AxiosRequestConfig } from 'axios';
 import { SERVER_TIME_HEADER } from '@congress/core/contract/paths';
 import { SECOND } from '@congress/core/time/zone';
 import { BadAnswer, Refused, Unreachable } from './errors';
@@ -23,19 +23,23 @@ export function parseReply(text: string): unknown {
 
 /** Sends one request and answers the reply's text, or throws `Refused` or `Unreachable`. */
 export function createTransport(options: TransportOptions) {
-  const http = axios.create({
-    timeout: 10 * SECOND,
-    responseType: 'text',
-    transformRequest: [],
-    transformResponse: [],
-    validateStatus: null,
-    ...(options.adapter && { adapter: options.adapter }),
-  });
+  let http: AxiosInstance | undefined;
+
+  async function send(request: AxiosRequestConfig) {
+    // Loaded on first use, which keeps it off the start-up path.
+    http ??= (await import('axios')).default.create({
+      timeout: 10 * SECOND,
+      responseType: 'text',
+      transformRequest: [],
+      transformResponse: [],
+      validateStatus: null,
+      ...(options.adapter && { adapter: options.adapter }),
+    });
+    return http.request<string>({ baseURL: options.serverUrl(), ...request });
+  }
 
   return async (request: AxiosRequestConfig) => {
-    const reply = await http
-      .request<string>({ baseURL: options.serverUrl(), ...request })
-      .catch(() => null);
+    const reply = await send(request).catch(() => null);
     const serverTime = Number(reply?.headers[SERVER_TIME_HEADER]);
     if (!reply || !serverTime || reply.status >= 500) {
       options.onReachable(false);

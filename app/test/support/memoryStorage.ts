@@ -26,8 +26,8 @@ export function memoryStorage(
   }
   return {
     getItem: async key => read(key),
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, read(key)])),
+    getAllUnder: async prefix =>
+      [...values.keys()].filter(key => key.startsWith(prefix)).map(read),
     getAllKeys: async () => [...values.keys()],
     setItem: (key, value) => setMany({ [key]: value }),
     setMany,

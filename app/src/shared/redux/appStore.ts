@@ -9,7 +9,7 @@ import { tabs } from '../services/tabs';
 import { socialDevice } from './social/device';
 import { createAppStore } from './store';
 
-export const { store, persistor, api } = createAppStore({
+export const { store, persistor, api, stop } = createAppStore({
   storage,
   secureStore,
   lock,

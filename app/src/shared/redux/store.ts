@@ -25,7 +25,7 @@ function createServices(
   device: Device,
   dispatch: AppDispatch,
   getState: () => RootState,
-): Omit<Services, keyof Device | 'sliceStorage'> {
+): Omit<Services, keyof Device | 'sliceStorage' | 'saveSlices'> {
   const serverUrl = () => selectServerUrl(getState());
   const clock = createServerClock(device.now);
   const transport = createTransport({
@@ -103,6 +103,7 @@ export function createAppStore(device: Device) {
   const ready = new Promise<void>(resolve => {
     persistor = persistStore(store, null, resolve);
   }).then(() => store.dispatch(restore()));
+  services.saveSlices = () => persistor.flush().then(sliceStorage.saveAgain);
 
   return {
     store,

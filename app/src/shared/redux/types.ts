@@ -42,6 +42,8 @@ export interface Services extends Device {
   session: Session;
   serverClock: ServerClock;
   sliceStorage: SliceStorage;
+  /** Has redux-persist write now, since its timer stands still while Android is in the background. */
+  saveSlices(): Promise<unknown>;
   extensions: Extension[];
   /** Runs `work` alone. Calls that arrive meanwhile share one further run. */
   coalesce(name: string, work: () => Promise<void>): Promise<void>;

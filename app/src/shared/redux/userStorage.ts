@@ -57,12 +57,10 @@ export function userStorage({ storage, session }: Services) {
     readText: (key: string) => storage.getItem(root + key),
     read: async <Value>(key: string) =>
       parseStored<Value>(await storage.getItem(root + key)),
-    async readAll<Value>(prefix: string) {
-      const found = (await keys(prefix)).map(key => root + key);
-      return Object.values(await storage.getMany(found)).flatMap(
+    readAll: async <Value>(prefix: string) =>
+      (await storage.getAllUnder(root + prefix)).flatMap(
         text => parseStored<Value>(text) ?? [],
-      );
-    },
+      ),
     write: (key: string, value: unknown) =>
       writeTexts([[key, JSON.stringify(value)]]),
     remove: (gone: string[]) =>

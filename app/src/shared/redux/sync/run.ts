@@ -43,11 +43,15 @@ const runSteps =
     await (openId && attempt(loadTexts(openId)));
 
     await dispatch(refreshCongresses());
+    // Offline, a programme could not be opened without its congress's entry, so that is saved first.
+    const isListSaved = await attempt(() =>
+      services.saveSlices().then(() => true),
+    );
     await attempt(sendStars());
     await attempt(syncProfile());
-    const ids = [...new Set([openId, ...storedIds])].filter(
-      (id): id is string => selectIsAdmitted(getState(), id),
-    );
+    const ids = [
+      ...new Set(isListSaved ? [openId, ...storedIds] : storedIds),
+    ].filter((id): id is string => selectIsAdmitted(getState(), id));
     for (const id of ids) {
       await attempt(fetchStars(id));
       await attempt(syncProgramme(id));

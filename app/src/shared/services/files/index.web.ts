@@ -1,40 +1,14 @@
 import { SERVER_TIME_HEADER } from '@congress/core/contract/paths';
+import { objectStore } from '../indexedDb.web';
 import { NoSpace, STALL_AFTER, type Download, type Files } from './types';
 
-const STORE = 'files';
-const objectUrls = new Map<string, string>();
-let database: Promise<IDBDatabase> | undefined;
-
 // IndexedDB, since the Cache API is missing on plain HTTP.
-const open = () =>
-  (database ??= new Promise((resolve, reject) => {
-    const request = indexedDB.open('congress-files');
-    request.onupgradeneeded = () =>
-      request.result.createObjectStore(STORE, { keyPath: 'name' });
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  }));
+const inStore = objectStore('congress-files', 'files', { keyPath: 'name' });
+const objectUrls = new Map<string, string>();
 
 interface StoredFile {
   name: string;
   blob: Blob;
-}
-
-async function inStore<Result>(
-  mode: IDBTransactionMode,
-  act: (store: IDBObjectStore) => IDBRequest,
-) {
-  const transaction = (await open()).transaction(STORE, mode);
-  const request = act(transaction.objectStore(STORE));
-  return new Promise<Result>((resolve, reject) => {
-    transaction.oncomplete = () => resolve(request.result);
-    transaction.onabort = () =>
-      reject(
-        transaction.error?.name === 'QuotaExceededError'
-          ? new NoSpace()
-          : transaction.error,
-      );
-  });
 }
 
 const read = async (name: string) =>
@@ -85,7 +59,11 @@ export const files: Files = {
   async download(name, request) {
     const { status, blob } = await fetchBlob(request);
     if (status === 200) {
-      await inStore('readwrite', store => store.put({ name, blob }));
+      await inStore('readwrite', store => store.put({ name, blob })).catch(
+        (error: DOMException | null) => {
+          throw error?.name === 'QuotaExceededError' ? new NoSpace() : error;
+        },
+      );
     }
     return status;
   },

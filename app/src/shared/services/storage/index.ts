@@ -1,5 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from './types';
 
-/** SQLite on a phone and IndexedDB in a browser, where the default export would be localStorage. */
-export const storage: KeyValueStorage = createAsyncStorage('congress');
+const database = createAsyncStorage('congress');
+
+export const storage: KeyValueStorage = Object.assign(database, {
+  async getAllUnder(prefix: string) {
+    const keys = await database.getAllKeys();
+    return Object.values(
+      await database.getMany(keys.filter(key => key.startsWith(prefix))),
+    );
+  },
+});
