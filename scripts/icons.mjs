@@ -6,11 +6,9 @@ import { inRoot } from './lib/project.mjs';
 
 const TEAL = '#008080';
 /** A calendar leaf with a star cut out, on a grid of 24. */
-const SHAPE = [
-  'M3,8V7.5a3,3 0,0 1,3 -3h1V3a1,1 0,0 1,2 0v1.5h6V3a1,1 0,0 1,2 0v1.5h1a3,3 0,0 1,3 3V8z',
-  'M3,9h18v10a3,3 0,0 1,-3 3H6a3,3 0,0 1,-3 -3z',
-  'M12,11.1l1.4,2.9 3.2,0.45 -2.3,2.25 0.55,3.2L12,18.4l-2.85,1.5 0.55,-3.2 -2.3,-2.25 3.2,-0.45z',
-].join('');
+const SHAPE = JSON.parse(
+  readFileSync(inRoot('app/src/assets/mark.json'), 'utf8'),
+).path;
 
 /** `margin` is the room round the shape, in the grid's units. */
 function svg(pixels, margin) {

@@ -3,6 +3,14 @@ import { radius } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
 import { AppText } from './AppText';
 
+function initialsOf(name: string) {
+  const [first = '', ...others] = name.trim().split(/\s+/);
+  return [first, ...others.slice(-1)]
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
 export function Avatar({
   name,
   uri,
@@ -14,20 +22,19 @@ export function Avatar({
 }) {
   const styles = useStyles();
   const box = { width: size, height: size };
-  const initials = name
-    .trim()
-    .split(/\s+/)
-    .slice(0, 2)
-    .map(word => [...word][0])
-    .join('')
-    .toUpperCase();
   return (
     <View aria-hidden style={[styles.avatar, box]}>
       {uri ? (
         <Image source={{ uri }} style={box} />
       ) : (
-        <AppText size={size > 60 ? 24 : 16} weight="medium" color="onTint">
-          {initials}
+        // The initials are a picture, which large text doesn't enlarge.
+        <AppText
+          weight="medium"
+          color="onTint"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+        >
+          {initialsOf(name)}
         </AppText>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { spacing, TARGET } from '../styles/spacing';
+import { radius, spacing, TARGET } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -8,17 +8,25 @@ interface Props {
   message: string;
   tone?: 'info' | 'danger';
   action?: { label: string; onPress(): void };
+  /** Among cards and fields, and not from edge to edge. */
+  inset?: boolean;
   testID?: string;
 }
 
-export function Banner({ message, tone = 'info', action, testID }: Props) {
+export function Banner({
+  message,
+  tone = 'info',
+  action,
+  inset,
+  testID,
+}: Props) {
   const styles = useStyles();
   const color = tone === 'danger' ? 'danger' : 'onTint';
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       testID={testID}
-      style={[styles.banner, styles[tone]]}
+      style={[styles.banner, styles[tone], inset && styles.inset]}
     >
       <AppText size={14} color={color} style={styles.message}>
         {message}
@@ -39,11 +47,18 @@ const useStyles = makeStyles(colors => ({
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   info: { backgroundColor: colors.tint },
   danger: { backgroundColor: colors.dangerTint },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  inset: { borderRadius: radius.card },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '60%',
+    paddingVertical: spacing.sm,
+  },
   action: { justifyContent: 'center' },
 }));

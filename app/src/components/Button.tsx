@@ -13,6 +13,7 @@ const TEXT_COLOR = {
 } as const;
 
 interface Props extends TouchableProps {
+  label: string;
   kind?: keyof typeof TEXT_COLOR;
   icon?: Icon;
   busy?: boolean;

@@ -9,13 +9,20 @@ export function Choice<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value> & { label: string }) {
+  bare,
+}: ChoiceProps<Value> & {
+  label: string;
+  /** Centred, with a label for screen readers only. */
+  bare?: boolean;
+}) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <AppText size={14} weight="medium">
-        {label}
-      </AppText>
-      <View style={styles.options}>
+      {!bare && (
+        <AppText size={14} weight="medium">
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.options, bare && styles.centred]}>
         {options.map(option => (
           <Chip
             key={option.value}
@@ -33,4 +40,5 @@ export function Choice<Value extends string | number>({
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  centred: { justifyContent: 'center', columnGap: spacing.xs },
 });

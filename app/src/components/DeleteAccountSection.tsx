@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { signOut } from '../shared/redux/account';
 import { api } from '../shared/redux/appStore';
 import { useAppDispatch } from '../shared/redux/hooks';
-import { describeError } from '../shared/utils/describeError';
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { confirm } from './confirm';
+import { Failure } from './Failure';
 
 export function DeleteAccountSection() {
   const { t } = useTranslation();
@@ -32,9 +31,7 @@ export function DeleteAccountSection() {
 
   return (
     <>
-      {deletion.isError && (
-        <Banner tone="danger" message={describeError(t, deletion.error)} />
-      )}
+      <Failure error={deletion.error} />
       <Button
         kind="danger"
         label={t('deleteAccount.action')}

@@ -10,12 +10,19 @@ interface Props {
   message?: string;
   icon?: Icon;
   action?: { label: string; onPress(): void };
+  testID?: string;
 }
 
-export function EmptyState({ title, message, icon: Symbol, action }: Props) {
+export function EmptyState({
+  title,
+  message,
+  icon: Symbol,
+  action,
+  testID,
+}: Props) {
   const colors = useColors();
   return (
-    <View style={styles.empty}>
+    <View testID={testID} style={styles.empty}>
       {Symbol && <Symbol size={48} strokeWidth={1.5} color={colors.accent} />}
       <AppText size={18} weight="medium" center>
         {title}

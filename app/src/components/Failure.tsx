@@ -5,6 +5,6 @@ import { Banner } from './Banner';
 export function Failure({ error }: { error: unknown }) {
   const { t } = useTranslation();
   return error ? (
-    <Banner tone="danger" message={describeError(t, error)} />
+    <Banner inset tone="danger" message={describeError(t, error)} />
   ) : null;
 }

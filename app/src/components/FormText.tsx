@@ -25,6 +25,8 @@ export function FormText<Values extends FieldValues, Output>({
   return (
     <TextField
       {...props}
+      // The form scrolls to its first wrong field by focusing it.
+      ref={field.ref}
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

@@ -9,7 +9,7 @@ export function IconButton({
   color = 'text',
   style,
   ...props
-}: TouchableProps & { icon: Icon; color?: keyof Colors }) {
+}: TouchableProps & { label: string; icon: Icon; color?: keyof Colors }) {
   const colors = useColors();
   return (
     <Touchable {...props} style={[styles.button, style]}>

@@ -10,11 +10,12 @@ const OPTIONS = LANGUAGES.map(value => ({
   label: LANGUAGE_NAMES[value],
 }));
 
-export function LanguageChoice() {
+export function LanguageChoice({ bare }: { bare?: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
     <Choice
+      bare={bare}
       label={t('common.language')}
       options={OPTIONS}
       value={useAppSelector(selectLanguage)}

@@ -7,12 +7,14 @@ import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
+  label: string;
   detail?: string | null;
   icon?: Icon;
   left?: ReactNode;
   right?: ReactNode;
 }
 
+/** A screen reader reads all of its text. */
 export function ListRow({
   label,
   detail,
@@ -24,11 +26,7 @@ export function ListRow({
 }: Props) {
   const colors = useColors();
   return (
-    <Touchable
-      label={detail ? label + ', ' + detail : label}
-      {...props}
-      style={[styles.row, style]}
-    >
+    <Touchable {...props} style={[styles.row, style]}>
       {Symbol ? <Symbol size={22} color={colors.accent} /> : left}
       <View style={styles.words}>
         <AppText weight="medium">{label}</AppText>

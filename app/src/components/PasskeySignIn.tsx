@@ -31,6 +31,7 @@ export function PasskeySignIn() {
       />
       {attempt.isError && (
         <Banner
+          inset
           tone="danger"
           message={describePasskeyError(t, attempt.error)}
         />

@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import KeyIcon from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { CloseIcon } from '../assets/icons';
 import { selectProfile } from '../shared/redux/account';
 import { api } from '../shared/redux/appStore';
@@ -9,13 +8,13 @@ import { useAppSelector } from '../shared/redux/hooks';
 import { passkeys } from '../shared/services/passkeys';
 import { describePasskeyError } from '../shared/utils/describePasskeyError';
 import { useFormat } from '../shared/utils/useFormat';
-import { spacing } from '../styles/spacing';
 import { useColors } from '../styles/theme';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Card } from './Card';
 import { confirm } from './confirm';
+import { Heading } from './Heading';
 import { ListRow } from './ListRow';
 import { QueryState } from './QueryState';
 
@@ -51,10 +50,8 @@ export function PasskeysSection() {
   }
 
   return (
-    <Card style={styles.card}>
-      <AppText role="heading" size={18} weight="bold">
-        {t('passkeys.title')}
-      </AppText>
+    <Card>
+      <Heading>{t('passkeys.title')}</Heading>
       <AppText size={14} color="secondary">
         {t(passkeys.isSupported() ? 'passkeys.help' : 'passkeys.unsupported')}
       </AppText>
@@ -76,7 +73,11 @@ export function PasskeysSection() {
         }
       </QueryState>
       {change.isError && (
-        <Banner tone="danger" message={describePasskeyError(t, change.error)} />
+        <Banner
+          inset
+          tone="danger"
+          message={describePasskeyError(t, change.error)}
+        />
       )}
       {passkeys.isSupported() && (
         <Button
@@ -89,5 +90,3 @@ export function PasskeysSection() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });

@@ -37,6 +37,6 @@ export function Screen({ children, scroll, footer, ...header }: Props) {
 const useStyles = makeStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
-  padded: { padding: spacing.lg, gap: spacing.lg },
+  padded: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
   fill: { flex: 1 },
 }));

@@ -23,7 +23,7 @@ export function SwitchRow({ value, onChange, ...props }: Props) {
       onPress={() => onChange(!value)}
       right={
         <View style={[styles.track, value && styles.on]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       }
     />
@@ -33,15 +33,22 @@ export function SwitchRow({ value, onChange, ...props }: Props) {
 const useStyles = makeStyles(colors => ({
   track: {
     width: 48,
-    padding: 3,
+    padding: 2,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.secondary,
+  },
+  on: {
+    alignItems: 'flex-end',
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
+    width: 20,
+    height: 20,
     borderRadius: radius.round,
     backgroundColor: colors.secondary,
+    transform: [{ scale: 0.8 }],
   },
-  on: { backgroundColor: colors.accent, alignItems: 'flex-end' },
-  thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: radius.round,
-    backgroundColor: colors.paper,
-  },
+  thumbOn: { backgroundColor: colors.paper, transform: [{ scale: 1.1 }] },
 }));

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { spacing } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -42,9 +43,14 @@ export function Tabs<Value extends string>({
 }
 
 const useStyles = makeStyles(colors => ({
-  tabs: { flexDirection: 'row', backgroundColor: colors.card },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.card,
+  },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
     justifyContent: 'center',
     borderBottomWidth: 2,
     borderColor: colors.line,

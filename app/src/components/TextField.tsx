@@ -1,13 +1,11 @@
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, textScale } from '../styles/fonts';
-import { radius, spacing } from '../styles/spacing';
 import { makeStyles, useColors } from '../styles/theme';
-import { AppText } from './AppText';
+import { Field, fieldBox, type FieldProps } from './Field';
 
-export interface TextFieldProps extends TextInputProps {
-  label: string;
-  hint?: string;
-  error?: string;
+export interface TextFieldProps extends TextInputProps, FieldProps {
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -15,52 +13,52 @@ export function TextField({
   hint,
   error,
   style,
+  onFocus,
+  onBlur,
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
   return (
-    <View style={[styles.field, style]}>
-      <AppText size={14} weight="medium">
-        {label}
-      </AppText>
+    <Field label={label} hint={hint} error={error} style={style}>
       <TextInput
         aria-label={label}
+        aria-invalid={Boolean(error)}
         placeholderTextColor={colors.secondary}
         {...props}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
         style={[
           styles.input,
           props.multiline && styles.multiline,
+          isFocused && styles.focused,
           Boolean(error) && styles.wrong,
         ]}
       />
-      {error ? (
-        <AppText role="alert" size={14} color="danger">
-          {error}
-        </AppText>
-      ) : null}
-      {hint && !error ? (
-        <AppText size={12} color="secondary">
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  field: { gap: spacing.xs },
   input: {
+    ...fieldBox(colors),
     ...fonts.regular,
-    minHeight: 50,
-    padding: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
     fontSize: 16 * textScale,
     color: colors.text,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
-  wrong: { borderColor: colors.danger },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  wrong: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

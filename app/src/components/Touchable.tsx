@@ -8,8 +8,8 @@ import {
 import { TARGET } from '../styles/spacing';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** What a screen reader says. */
-  label: string;
+  /** What a screen reader says. Left out where the control's own text names it. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -8,6 +8,8 @@ interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
+  /** Where "Cancel" could be taken for the deed itself. */
+  cancelLabel?: string;
   destructive?: boolean;
 }
 type OpenQuestion = Question & { answer(confirmed: boolean): void };
@@ -42,7 +44,7 @@ export function ConfirmHost() {
       />
       <Button
         kind="plain"
-        label={t('common.cancel')}
+        label={question.cancelLabel ?? t('common.cancel')}
         onPress={() => answer(false)}
       />
     </Sheet>

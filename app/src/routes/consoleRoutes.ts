@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import { forOrganizers } from '../screens/Console/parts/forOrganizers';
+import { onDemand } from './onDemand';
 
 export type ConsoleParams = {
   Console: undefined;
@@ -24,7 +24,9 @@ export type ConsoleParams = {
 
 export const consoleScreens = {
   Console: forOrganizers(() => import('../screens/Console/ConsoleScreen')),
-  CreateCongress: lazy(() => import('../screens/Console/CreateCongressScreen')),
+  CreateCongress: onDemand(
+    () => import('../screens/Console/CreateCongressScreen'),
+  ),
   EditCongress: forOrganizers(
     () => import('../screens/Console/EditCongressScreen'),
   ),

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { email, id, requiredText, role, text } from '../contract/fields';
 import { LIMITS } from '../limits';
 import { PIN_KINDS, SESSION_TYPES } from '../programme/model';
+import { addDays } from '../time/zone';
 
 // The console's forms and its routes share these. An empty string stands for "none".
 
 const LINE_LENGTH = 1000;
-const MOST_TICKETS = 10_000;
+const MOST_DAYS = 366;
+export const MOST_TICKETS = 10_000;
 
 export const name = requiredText(LIMITS.nameLength);
 const label = text(LIMITS.nameLength);
@@ -14,16 +16,32 @@ const people = z.array(id).max(500, 'tooLong');
 const orEmpty = (field: z.ZodType<string, string>, error: string) =>
   z.union([z.string().trim().length(0, error), field], error);
 
-const date = z
+/** `2027-4-6` and `6.4.2027` become `2027-04-06`. */
+export const date = z
   .string()
   .trim()
+  .overwrite(typed =>
+    typed
+      .replace(/^(\d\d?)\.(\d\d?)\.(\d{4})$/, '$3-$2-$1')
+      .replace(/-(?=\d\b)/g, '-0'),
+  )
   .pipe(z.iso.date('isoDate').regex(/^20/, 'isoDate'));
-/** On the congress zone's clocks. `9:30` and `09.30` become `09:30`. */
+/** On the congress zone's clocks. `9:30`, `09.30`, `9h30` and `0930` become `09:30`. */
 const clock = z
   .string()
   .trim()
-  .overwrite(time => time.replace(/[.h]/, ':').replace(/^\d:/, '0$&'))
+  .overwrite(typed =>
+    typed.replace(
+      /^(\d\d?)[:.h]?(\d\d)$/,
+      (_all, hour: string, minute: string) =>
+        `${hour.padStart(2, '0')}:${minute}`,
+    ),
+  )
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'clockTime');
+
+/** A form's values as they were read. If one has changed on the server since, the save is refused. */
+const was = z.record(z.string(), z.unknown()).optional();
+export type Was = z.output<typeof was>;
 
 export const congressFields = z
   .object({
@@ -31,11 +49,21 @@ export const congressFields = z
     startDate: date,
     endDate: date,
     timezone: z.string().trim().min(1, 'required').max(100, 'tooLong'),
+    was,
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
     error: 'endBeforeStart',
-  });
+  })
+  .refine(
+    ({ startDate, endDate }) => endDate <= addDays(startDate, MOST_DAYS),
+    {
+      path: ['endDate'],
+      error: 'overAYear',
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
+export type CongressForm = z.output<typeof congressFields>;
 
 const entry = {
   /** Left out for a new one. */
@@ -87,7 +115,11 @@ export const talkFields = z
   });
 export type TalkFields = z.output<typeof talkFields>;
 
-export const roomFields = z.object({ id: id.optional(), name });
+export const roomFields = z.object({ id: id.optional(), name, was });
+export type RoomFields = z.output<typeof roomFields>;
+
+export const levelFields = z.object({ name, was });
+export type LevelFields = z.output<typeof levelFields>;
 
 /** The address of the account that a speaker is linked to. */
 export const accountLink = orEmpty(email, 'email');
@@ -98,6 +130,7 @@ export const speakerFields = z.object({
   affiliation: text(LINE_LENGTH),
   bio: text(LIMITS.bioLength),
   email: accountLink,
+  was,
 });
 export type SpeakerFields = z.output<typeof speakerFields>;
 
@@ -112,6 +145,7 @@ export const pinFields = z
     roomId: orEmpty(id, 'required'),
     x: share,
     y: share,
+    was,
   })
   .refine(pin => pin.kind !== 'room' || pin.roomId !== '', {
     path: ['roomId'],

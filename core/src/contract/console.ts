@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   accountLink,
   congressFields,
+  levelFields,
   name,
   pinFields,
   roomFields,
@@ -76,6 +77,13 @@ export const consoleRoutes = {
     body: talkFields,
     response: saved,
   },
+  moveTalk: {
+    ...onItem,
+    method: 'POST',
+    path: '/congresses/:congressId/talks/:id/move',
+    summary: 'Swaps a talk with the one before or after it in its session.',
+    body: z.object({ direction: z.enum(['up', 'down']) }),
+  },
   setCancelled: {
     ...onItem,
     method: 'PUT',
@@ -119,6 +127,19 @@ export const consoleRoutes = {
     summary: 'Links a speaker to the account with an address.',
     body: z.object({ email: accountLink }),
   },
+  setSpeakerPhoto: {
+    ...onItem,
+    method: 'PUT',
+    path: '/congresses/:congressId/speakers/:id/photo',
+    summary: "Sets a speaker's photo, a PNG or JPEG.",
+    upload: true,
+  },
+  removeSpeakerPhoto: {
+    ...onItem,
+    method: 'DELETE',
+    path: '/congresses/:congressId/speakers/:id/photo',
+    summary: "Removes a speaker's photo.",
+  },
   deleteSpeaker: {
     ...onItem,
     method: 'DELETE',
@@ -154,7 +175,7 @@ export const consoleRoutes = {
     method: 'PUT',
     path: '/congresses/:congressId/levels/:id',
     summary: 'Renames a floor level.',
-    body: z.object({ name }),
+    body: levelFields,
   },
   replaceLevelPlan: {
     ...onItem,
@@ -248,6 +269,7 @@ export const consoleRefusals = {
   unknown_zone: 400,
   end_before_start: 400,
   talk_outside_session: 400,
+  far_date: 400,
   no_sessions: 404,
   edit_conflict: 409,
   in_use: 409,

@@ -1,4 +1,5 @@
-import { programmeDayOf } from '@congress/core/time/zone';
+import type { CongressForm } from '@congress/core/console/fields';
+import { addDays, programmeDayOf } from '@congress/core/time/zone';
 import { readProfile } from '../accounts/users';
 import { editProgramme, publishProgramme } from '../bundle/publish';
 import { insertCongress, type CongressFields } from '../congresses/congresses';
@@ -9,6 +10,9 @@ import { isZone } from '../import/clock';
 import { findCongress } from '../import/importFile';
 import { Refusal } from '../refusal';
 import { issueTickets } from '../tickets/tickets';
+import { checkUnchanged } from './conflicts';
+
+const NEAR_DAYS = 31;
 
 function checkZone({ timezone }: CongressFields) {
   if (!isZone(timezone)) {
@@ -16,6 +20,25 @@ function checkZone({ timezone }: CongressFields) {
       'unknown_zone',
       `"${timezone}" isn't a time zone. Give a name such as Europe/Vienna.`,
       { timezone },
+    );
+  }
+}
+
+/** A slip in a session's month or year would stretch the congress that far. */
+export function checkNearCongress(
+  { startDate, endDate }: CongressFields,
+  dates: string[],
+) {
+  const date = dates.find(
+    each =>
+      each < addDays(startDate, -NEAR_DAYS) ||
+      each > addDays(endDate, NEAR_DAYS),
+  );
+  if (date) {
+    throw new Refusal(
+      'far_date',
+      `${date} is over ${NEAR_DAYS} days from the congress's dates. Check it, or change those first.`,
+      { date },
     );
   }
 }
@@ -61,8 +84,9 @@ export async function widenDates(db: Db, congressId: string) {
 export async function createCongress(
   context: Context,
   userId: string,
-  fields: CongressFields,
+  { name, startDate, endDate, timezone }: CongressForm,
 ) {
+  const fields = { name, startDate, endDate, timezone };
   const { email, canCreateCongress } = await readProfile(context, userId);
   if (!canCreateCongress) {
     throw new Refusal(
@@ -87,9 +111,11 @@ export async function createCongress(
 export const updateCongress = (
   context: Context,
   congressId: string,
-  fields: CongressFields,
+  { was, ...fields }: CongressForm,
 ) =>
   editProgramme(context, congressId, async ({ db }) => {
+    const old = await findCongress(db, congressId);
+    checkUnchanged(was, old);
     checkZone(fields);
     const needed = await coveringDates(db, congressId, fields);
     if (
@@ -107,4 +133,14 @@ export const updateCongress = (
       .set(fields)
       .where('id', '=', congressId)
       .execute();
+    if (fields.timezone !== old.timezone) {
+      // Forms that are open hold their times in the old zone.
+      for (const table of ['sessions', 'talks'] as const) {
+        await db
+          .updateTable(table)
+          .set(row => ({ revision: row('revision', '+', 1) }))
+          .where('congressId', '=', congressId)
+          .execute();
+      }
+    }
   });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import type { PinFields } from '@congress/core/console/fields';
+import type { LevelFields, PinFields } from '@congress/core/console/fields';
 import { editProgramme } from '../bundle/publish';
 import type { Context } from '../context';
 import type { Db } from '../database/connection';
 import { deleteUpload } from '../files/uploads';
+import { checkUnchanged } from './conflicts';
 import { rowOf, targetOf, type Item } from './rows';
 import { editWithUpload } from './uploads';
 
@@ -40,10 +41,18 @@ export const addLevel = (
     },
   );
 
-export const renameLevel = (context: Context, item: Item, name: string) =>
+export const renameLevel = (
+  context: Context,
+  item: Item,
+  { name, was }: LevelFields,
+) =>
   editProgramme(context, item.congressId, async ({ db }) => {
-    const { id } = await rowOf(db, 'levels', item);
-    await db.updateTable('levels').set({ name }).where('id', '=', id).execute();
+    checkUnchanged(was, await rowOf(db, 'levels', item));
+    await db
+      .updateTable('levels')
+      .set({ name })
+      .where('id', '=', item.id)
+      .execute();
   });
 
 export async function replaceLevelPlan(
@@ -100,32 +109,43 @@ export async function deleteLevel(context: Context, item: Item) {
   await deleteUpload(context, fileId);
 }
 
+export async function placePin(
+  db: Db,
+  congressId: string,
+  { was, ...fields }: PinFields,
+) {
+  const { id, old } = await targetOf(db, 'pins', congressId, fields.id);
+  checkUnchanged(was, old);
+  await rowOf(db, 'levels', { congressId, id: fields.levelId });
+  const roomId = fields.kind === 'room' ? fields.roomId : null;
+  if (roomId) {
+    await rowOf(db, 'rooms', { congressId, id: roomId });
+    await db
+      .deleteFrom('pins')
+      .where('roomId', '=', roomId)
+      .where('id', '!=', id)
+      .execute();
+  }
+  const columns = { ...fields, id, congressId, roomId };
+  await (
+    old
+      ? db.updateTable('pins').set(columns).where('id', '=', id)
+      : db.insertInto('pins').values(columns)
+  ).execute();
+  if (old?.kind === 'booth') {
+    await releaseBooths(db, congressId);
+  }
+  return { id };
+}
+
 export const savePin = (
   context: Context,
   congressId: string,
   fields: PinFields,
 ) =>
-  editProgramme(context, congressId, async ({ db }) => {
-    const { id, old } = await targetOf(db, 'pins', congressId, fields.id);
-    await rowOf(db, 'levels', { congressId, id: fields.levelId });
-    const roomId = fields.kind === 'room' ? fields.roomId : null;
-    if (roomId) {
-      await rowOf(db, 'rooms', { congressId, id: roomId });
-      await db
-        .deleteFrom('pins')
-        .where('roomId', '=', roomId)
-        .where('id', '!=', id)
-        .execute();
-    }
-    const columns = { ...fields, id, congressId, roomId };
-    await (
-      old
-        ? db.updateTable('pins').set(columns).where('id', '=', id)
-        : db.insertInto('pins').values(columns)
-    ).execute();
-    await releaseBooths(db, congressId);
-    return { id };
-  });
+  editProgramme(context, congressId, ({ db }) =>
+    placePin(db, congressId, fields),
+  );
 
 export const deletePin = (context: Context, item: Item) =>
   editProgramme(context, item.congressId, async ({ db }) => {

@@ -2,13 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Feature } from '../http/feature';
 import { issueTickets, revokeTicket } from '../tickets/tickets';
 import { createCongress, updateCongress } from './congress';
-import {
-  readSessionFields,
-  readTalkFields,
-  saveSession,
-  saveTalk,
-  setCancelled,
-} from './entries';
+import { setCancelled } from './entries';
 import {
   addLevel,
   deleteLevel,
@@ -17,14 +11,16 @@ import {
   replaceLevelPlan,
   savePin,
 } from './floors';
+import { deleteRoom, saveRoom } from './rooms';
+import { readSessionFields, saveSession } from './sessions';
 import {
-  deleteRoom,
   deleteSpeaker,
   linkSpeaker,
   readSpeakerFields,
-  saveRoom,
   saveSpeaker,
-} from './roomsAndSpeakers';
+  setSpeakerPhoto,
+} from './speakers';
+import { moveTalk, readTalkFields, saveTalk } from './talks';
 import { listTickets, matchFaculty } from './ticketList';
 import { addAttachment, deleteAttachment } from './uploads';
 
@@ -46,6 +42,9 @@ export const consoleFeature: Feature = ({ context, route }) => {
   route('saveTalk', ({ params, body }) =>
     saveTalk(context, params.congressId, body),
   );
+  route('moveTalk', ({ params, body }) =>
+    moveTalk(context, params, body.direction),
+  );
   route('setCancelled', ({ params, body }) =>
     setCancelled(context, params, body.cancelled),
   );
@@ -65,13 +64,17 @@ export const consoleFeature: Feature = ({ context, route }) => {
   route('linkSpeaker', ({ params, body }) =>
     linkSpeaker(context, params, body.email),
   );
+  route('setSpeakerPhoto', ({ params, upload }) =>
+    setSpeakerPhoto(context, params, upload),
+  );
+  route('removeSpeakerPhoto', ({ params }) => setSpeakerPhoto(context, params));
   route('deleteSpeaker', ({ params }) => deleteSpeaker(context, params));
 
   route('addLevel', ({ params, query, upload }) =>
     addLevel(context, params.congressId, query.name, upload),
   );
   route('renameLevel', ({ params, body }) =>
-    renameLevel(context, params, body.name),
+    renameLevel(context, params, body),
   );
   route('replaceLevelPlan', ({ params, upload }) =>
     replaceLevelPlan(context, params, upload),

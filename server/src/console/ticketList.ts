@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { fold, nameKey } from '@congress/core/text/fold';
+import { readInSlices } from '../bundle/readInSlices';
 import type { Db } from '../database/connection';
 import { rowOf, type Item } from './rows';
 
@@ -31,9 +32,12 @@ export async function listTickets(
     const pattern = sql<string>`${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
     query = query.where(row =>
       row('tickets.email', 'like', pattern).or(
-        'users.searchText',
-        'like',
-        pattern,
+        'tickets.email',
+        'in',
+        db
+          .selectFrom('users')
+          .select('email')
+          .where('searchText', 'like', pattern),
       ),
     );
   }
@@ -61,20 +65,25 @@ export async function matchFaculty(db: Db, item: Item) {
   const known = new Set(
     wordsOf(`${holder?.name ?? ''} ${email.split('@')[0]}`),
   );
-  const speakers = await db
-    .selectFrom('speakers')
-    .select(['id', 'name', 'affiliation', 'email'])
-    .where('congressId', '=', item.congressId)
-    .where(row => row('email', 'is', null).or('email', '=', email))
-    .orderBy('id')
-    .execute();
-  return speakers
-    .map(speaker => ({
-      ...speaker,
-      linked: speaker.email !== null,
-      shared: wordsOf(speaker.name).filter(word => known.has(word)).length,
-    }))
-    .filter(speaker => speaker.linked || speaker.shared > 0)
+  const matches = await readInSlices(async ({ from, before }) => {
+    const speakers = await db
+      .selectFrom('speakers')
+      .select(['id', 'name', 'affiliation', 'email'])
+      .where('congressId', '=', item.congressId)
+      .where('id', '>=', from)
+      .where('id', '<', before)
+      .where(row => row('email', 'is', null).or('email', '=', email))
+      .orderBy('id')
+      .execute();
+    return speakers
+      .map(speaker => ({
+        ...speaker,
+        linked: speaker.email !== null,
+        shared: wordsOf(speaker.name).filter(word => known.has(word)).length,
+      }))
+      .filter(speaker => speaker.linked || speaker.shared > 0);
+  });
+  return matches
     .sort((a, b) => Number(b.linked) - Number(a.linked) || b.shared - a.shared)
     .slice(0, OFFERED);
 }

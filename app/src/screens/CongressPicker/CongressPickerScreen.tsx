@@ -1,15 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '@congress/core/time/zone';
-import { ForwardIcon, SettingsIcon, TicketIcon } from '../../assets/icons';
+import { SettingsIcon, TicketIcon } from '../../assets/icons';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Failure } from '../../components/Failure';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
-import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../routes/names';
 import { selectProfile } from '../../shared/redux/account';
@@ -20,15 +17,12 @@ import {
   selectCongresses,
 } from '../../shared/redux/congresses';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
-import { useFormat } from '../../shared/utils/useFormat';
-import { useColors } from '../../styles/theme';
+import { CongressCard } from './CongressCard';
 
 export default function CongressPickerScreen({
   navigation,
 }: ScreenProps<'CongressPicker'>) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const colors = useColors();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
   const congresses = useAppSelector(selectCongresses);
@@ -43,6 +37,7 @@ export default function CongressPickerScreen({
     <Loading />
   ) : (
     <EmptyState
+      testID="no-congress"
       icon={TicketIcon}
       title={t('picker.empty')}
       message={t('picker.emptyHint', { email: profile?.email })}
@@ -63,25 +58,17 @@ export default function CongressPickerScreen({
     >
       <Failure error={refresh.error} />
       {congresses.length === 0 && nothingYet}
-      {congresses.map(({ id, name, startDate, endDate, ticket }) => (
-        <Card key={id}>
-          <ListRow
-            testID="congress-row"
-            label={name}
-            detail={`${format.date(startDate)} – ${format.date(endDate)}`}
-            right={<ForwardIcon color={colors.accent} />}
-            onPress={() =>
-              id === current?.id
-                ? navigation.goBack()
-                : dispatch(openCongress(id))
-            }
-          />
-          {ticket.status === 'revoked' ? (
-            <Pill tone="danger" label={t('errors.ticket_revoked')} />
-          ) : (
-            <Pill label={t(`roles.${ticket.role}`)} />
-          )}
-        </Card>
+      {congresses.map(congress => (
+        <CongressCard
+          key={congress.id}
+          congress={congress}
+          isOpen={congress.id === current?.id}
+          onPress={() =>
+            congress.id === current?.id
+              ? navigation.goBack()
+              : dispatch(openCongress(congress.id))
+          }
+        />
       ))}
       {profile?.canCreateCongress && (
         <Button

@@ -1,28 +1,55 @@
 import { useMemo } from 'react';
+import ImportIcon from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doubleBookings } from '@congress/core/console/doubleBookings';
-import { ForwardIcon } from '../../assets/icons';
+import {
+  CalendarIcon,
+  ForwardIcon,
+  InfoIcon,
+  MapIcon,
+  PeopleIcon,
+  ScanIcon,
+  SettingsIcon,
+  TicketIcon,
+} from '../../assets/icons';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
+import { PIN_ICONS } from '../../shared/utils/pinIcons';
 import { useColors } from '../../styles/theme';
 import { Action } from './parts/Action';
 import { saveExport } from './parts/downloads';
 import { useConsole } from './parts/useConsole';
 
-const SECTIONS = [
-  ['Import', 'import'],
-  ['ManageSessions', 'sessions'],
-  ['ManageRooms', 'rooms'],
-  ['ManageSpeakers', 'speakers'],
-  ['ManageLevels', 'levels'],
-  ['ManageTickets', 'tickets'],
-  ['AnnouncementsEditor', 'announcements'],
-  ['QrCodes', 'qrCodes'],
-  ['EditCongress', 'congress'],
+const GROUPS = [
+  [
+    'programme',
+    [
+      ['Import', 'import', ImportIcon],
+      ['ManageSessions', 'sessions', CalendarIcon],
+      ['ManageSpeakers', 'speakers', PeopleIcon],
+    ],
+  ],
+  [
+    'venue',
+    [
+      ['ManageRooms', 'rooms', PIN_ICONS.room],
+      ['ManageLevels', 'levels', MapIcon],
+      ['QrCodes', 'qrCodes', ScanIcon],
+    ],
+  ],
+  [
+    'congress',
+    [
+      ['ManageTickets', 'tickets', TicketIcon],
+      ['AnnouncementsEditor', 'announcements', InfoIcon],
+      ['EditCongress', 'congress', SettingsIcon],
+    ],
+  ],
 ] as const;
 
 export default function ConsoleScreen() {
@@ -36,6 +63,7 @@ export default function ConsoleScreen() {
       <SyncBanner />
       {total > 0 && (
         <Banner
+          inset
           tone="danger"
           testID="double-bookings"
           message={t('console.doubleBookingCount', { total })}
@@ -45,17 +73,21 @@ export default function ConsoleScreen() {
           }}
         />
       )}
-      <Card>
-        {SECTIONS.map(([route, key]) => (
-          <ListRow
-            key={key}
-            testID={`console-${key}`}
-            label={t(`console.${key}`)}
-            right={<ForwardIcon color={colors.secondary} />}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
-      </Card>
+      {GROUPS.map(([group, sections]) => (
+        <Card key={group}>
+          <Heading>{t(`console.groups.${group}`)}</Heading>
+          {sections.map(([route, key, icon]) => (
+            <ListRow
+              key={key}
+              testID={`console-${key}`}
+              icon={icon}
+              label={t(`console.${key}`)}
+              right={<ForwardIcon size={20} color={colors.secondary} />}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </Card>
+      ))}
       <Action label={t('console.export')} run={() => saveExport(params)} />
     </Screen>
   );

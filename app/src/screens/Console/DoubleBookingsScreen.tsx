@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { doubleBookings } from '@congress/core/console/doubleBookings';
 import { useFormat } from '../../shared/utils/useFormat';
 import { ListScreen } from './parts/ListScreen';
-import { joined, sessionRow } from './parts/rows';
+import { sessionRow } from './parts/rows';
 import { useConsole } from './parts/useConsole';
 
 export default function DoubleBookingsScreen() {
@@ -18,13 +18,11 @@ export default function DoubleBookingsScreen() {
         id: String(index),
         label: name,
         detail: sessions
-          .map(session =>
-            joined(
-              session.title,
-              sessionRow(programme, format, session).detail,
-            ),
+          .map(
+            session =>
+              `${session.title}\n${sessionRow(programme, format, session).detail}`,
           )
-          .join('\n'),
+          .join('\n\n'),
         sessionId: sessions[1].id,
       })),
     [programme, format],

@@ -2,16 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../shared/redux/appStore';
 import { CongressEditor } from './parts/CongressEditor';
 import { useConsole } from './parts/useConsole';
+import { useVenueForm } from './parts/useVenueForm';
 
 export default function EditCongressScreen() {
   const { t } = useTranslation();
-  const { programme, params } = useConsole();
-  const { name, startDate, endDate, zone } = programme.venue.congress;
+  const { params } = useConsole();
+  const form = useVenueForm(
+    ({ congress: { name, startDate, endDate, zone } }) => ({
+      name,
+      startDate,
+      endDate,
+      timezone: zone.name,
+    }),
+  );
   return (
     <CongressEditor
+      {...form}
       title={t('console.congress')}
-      initial={{ name, startDate, endDate, timezone: zone.name }}
-      save={body => api.call('updateCongress', { params, body })}
+      save={(fields, was) =>
+        api.call('updateCongress', { params, body: { ...fields, was } })
+      }
     />
   );
 }

@@ -1,85 +1,95 @@
 import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { z } from 'zod';
-import { compareText } from '@congress/core/collections';
-import { name } from '@congress/core/console/fields';
+import {
+  levelFields,
+  type LevelFields,
+  type Was,
+} from '@congress/core/console/fields';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { FormText } from '../../components/FormText';
+import { Heading } from '../../components/Heading';
 import { ListRow } from '../../components/ListRow';
 import type { ScreenProps } from '../../routes/names';
 import { api } from '../../shared/redux/appStore';
 import { pickDocument } from '../../shared/services/documents';
+import { byName } from '../../shared/utils/byName';
+import { PIN_ICONS } from '../../shared/utils/pinIcons';
 import { Action } from './parts/Action';
 import { Editor } from './parts/Editor';
-import { Heading } from './parts/Heading';
 import { useConsole } from './parts/useConsole';
 import { useDeleting } from './parts/useDeleting';
+import { useVenueForm } from './parts/useVenueForm';
 
-const levelFields = z.object({ name });
-
-export default function EditLevelScreen({
-  route,
-  navigation,
-}: ScreenProps<'EditLevel'>) {
+function Pins({ levelId }: { levelId: string }) {
   const { t } = useTranslation();
-  const { programme, params, item } = useConsole();
-  const { levels, pins } = programme.venue;
-  const level = levels.find(each => each.id === route.params.id);
+  const navigation = useNavigation();
+  const pins = useConsole().programme.venue.pins.filter(
+    pin => pin.levelId === levelId,
+  );
+  return (
+    <Card>
+      <Heading>{t('console.pins')}</Heading>
+      <Button
+        kind="secondary"
+        label={t('console.addPin')}
+        onPress={() => navigation.navigate('EditPin', { levelId })}
+      />
+      {byName(pins).map(({ id, label, kind }) => (
+        <ListRow
+          key={id}
+          icon={PIN_ICONS[kind]}
+          label={label}
+          detail={t(`console.pinKinds.${kind}`)}
+          onPress={() => navigation.navigate('EditPin', { id, levelId })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export default function EditLevelScreen({ route }: ScreenProps<'EditLevel'>) {
+  const { t } = useTranslation();
+  const { params, item } = useConsole();
+  const { id } = route.params;
+  const form = useVenueForm(({ levels }) => ({
+    name: levels.find(level => level.id === id)?.name ?? '',
+  }));
   const [plan, setPlan] =
     useState<Awaited<ReturnType<typeof pickDocument>>>(null);
 
-  async function save(fields: z.output<typeof levelFields>) {
-    if (level) {
-      await api.call('renameLevel', { ...item(level.id), body: fields });
-    }
+  // The plan goes first: its refusal is the likelier, and then nothing has changed.
+  async function save({ name }: LevelFields, was: Was) {
     if (plan) {
-      await (level
-        ? api.upload('replaceLevelPlan', item(level.id), plan.source)
-        : api.upload('addLevel', { params, query: fields }, plan.source));
+      await (id
+        ? api.upload('replaceLevelPlan', item(id), plan.source)
+        : api.upload('addLevel', { params, query: { name } }, plan.source));
+    }
+    if (id) {
+      await api.call('renameLevel', { ...item(id), body: { name, was } });
     }
   }
   return (
-    <Editor
+    <Editor<LevelFields>
+      {...form}
       title={t('console.level')}
       schema={levelFields}
-      initial={{ name: level?.name ?? '' }}
       save={save}
-      isIncomplete={!level && !plan}
-      removal={useDeleting('deleteLevel', level?.id)}
+      isIncomplete={!id && !plan}
+      isChanged={plan !== null}
+      removal={useDeleting('deleteLevel', id)}
     >
       {({ control }) => (
         <>
           <FormText control={control} name="name" label={t('console.name')} />
           <Action
-            label={plan?.name ?? t('console.choosePlan')}
+            label={
+              plan?.name ?? t(id ? 'console.replacePlan' : 'console.choosePlan')
+            }
             run={async () => setPlan((await pickDocument('image')) ?? plan)}
           />
-          {level && (
-            <View>
-              <Heading>{t('console.pins')}</Heading>
-              <Button
-                kind="plain"
-                label={t('console.addPin')}
-                onPress={() =>
-                  navigation.navigate('EditPin', { levelId: level.id })
-                }
-              />
-              {pins
-                .filter(pin => pin.levelId === level.id)
-                .sort((a, b) => compareText(a.label, b.label))
-                .map(({ id, label, kind, levelId }) => (
-                  <ListRow
-                    key={id}
-                    label={label}
-                    detail={t(`console.pinKinds.${kind}`)}
-                    onPress={() =>
-                      navigation.navigate('EditPin', { id, levelId })
-                    }
-                  />
-                ))}
-            </View>
-          )}
+          {id && <Pins levelId={id} />}
         </>
       )}
     </Editor>

@@ -13,6 +13,7 @@ import { PinPlacer } from './parts/PinPlacer';
 import { roomRows } from './parts/rows';
 import { useConsole } from './parts/useConsole';
 import { useDeleting } from './parts/useDeleting';
+import { useVenueForm } from './parts/useVenueForm';
 
 const BLANK = { label: '', kind: 'room', x: 0.5, y: 0.5 } as const;
 
@@ -22,32 +23,24 @@ export default function EditPinScreen({ route }: ScreenProps<'EditPin'>) {
   const { id, levelId } = route.params;
   const { levels, pins } = programme.venue;
   const level = levels.find(each => each.id === levelId);
-  const pin = pins.find(each => each.id === id);
+  const form = useVenueForm(venue => {
+    const pin = venue.pins.find(each => each.id === id);
+    return { ...BLANK, id, levelId, ...pin, roomId: pin?.roomId ?? '' };
+  });
   const rooms = useMemo(() => roomRows(programme), [programme]);
+  const nameOf = (roomId: string) => programme.roomById.get(roomId)?.name ?? '';
   return (
     <Editor<PinFields>
       title={t('console.pin')}
       schema={pinFields}
-      initial={{ ...BLANK, levelId, ...pin, roomId: pin?.roomId ?? '' }}
-      save={body => api.call('savePin', { params, body })}
+      {...form}
+      save={(fields, was) =>
+        api.call('savePin', { params, body: { ...fields, was } })
+      }
       removal={useDeleting('deletePin', id)}
     >
       {({ control, watch, setValue }) => (
         <>
-          <AppText color="secondary">{t('console.tapPlan')}</AppText>
-          {level && (
-            <PinPlacer
-              level={level}
-              others={pins.filter(
-                each => each.levelId === levelId && each !== pin,
-              )}
-              value={watch()}
-              onChange={({ x, y }) => {
-                setValue('x', x, { shouldDirty: true });
-                setValue('y', y, { shouldDirty: true });
-              }}
-            />
-          )}
           <FormChoice
             control={control}
             name="kind"
@@ -63,9 +56,29 @@ export default function EditPinScreen({ route }: ScreenProps<'EditPin'>) {
               name="roomId"
               label={t('console.room')}
               rows={rooms}
+              onPick={roomId => {
+                // The name follows the room, until it is given another.
+                if (watch('label') === nameOf(watch('roomId'))) {
+                  setValue('label', nameOf(roomId), { shouldValidate: true });
+                }
+              }}
             />
           )}
           <FormText control={control} name="label" label={t('console.name')} />
+          <AppText color="secondary">{t('console.tapPlan')}</AppText>
+          {level && (
+            <PinPlacer
+              level={level}
+              others={pins.filter(
+                each => each.levelId === levelId && each.id !== id,
+              )}
+              value={watch()}
+              onChange={({ x, y }) => {
+                setValue('x', x, { shouldDirty: true });
+                setValue('y', y, { shouldDirty: true });
+              }}
+            />
+          )}
         </>
       )}
     </Editor>

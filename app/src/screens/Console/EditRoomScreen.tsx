@@ -1,22 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { roomFields } from '@congress/core/console/fields';
+import { roomFields, type RoomFields } from '@congress/core/console/fields';
 import { FormText } from '../../components/FormText';
 import type { ScreenProps } from '../../routes/names';
 import { api } from '../../shared/redux/appStore';
 import { Editor } from './parts/Editor';
 import { useConsole } from './parts/useConsole';
 import { useDeleting } from './parts/useDeleting';
+import { useVenueForm } from './parts/useVenueForm';
 
 export default function EditRoomScreen({ route }: ScreenProps<'EditRoom'>) {
   const { t } = useTranslation();
-  const { programme, params } = useConsole();
+  const { params } = useConsole();
   const { id } = route.params;
+  const form = useVenueForm(({ rooms }) => ({
+    id,
+    name: rooms.find(room => room.id === id)?.name ?? '',
+  }));
   return (
-    <Editor
+    <Editor<RoomFields>
+      {...form}
       title={t('console.room')}
       schema={roomFields}
-      initial={programme.roomById.get(id ?? '') ?? { name: '' }}
-      save={body => api.call('saveRoom', { params, body })}
+      save={(fields, was) =>
+        api.call('saveRoom', { params, body: { ...fields, was } })
+      }
       removal={useDeleting('deleteRoom', id)}
     >
       {({ control }) => (

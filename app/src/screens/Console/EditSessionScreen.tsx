@@ -1,25 +1,25 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { doubleBookings } from '@congress/core/console/doubleBookings';
 import {
   sessionFields,
   type SessionFields,
 } from '@congress/core/console/fields';
 import { SESSION_TYPES, type Session } from '@congress/core/programme/model';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { FormChoice } from '../../components/FormChoice';
 import { FormText } from '../../components/FormText';
-import { ListRow } from '../../components/ListRow';
 import type { ScreenProps } from '../../routes/names';
 import { api } from '../../shared/redux/appStore';
 import { Attachments } from './parts/Attachments';
 import { StoredEditor } from './parts/Editor';
-import { Heading } from './parts/Heading';
-import { FormPicker, FormPeople } from './parts/Picker';
-import { joined, roomRows } from './parts/rows';
+import { EntryFields } from './parts/EntryFields';
+import { FieldRow, FormDate } from './parts/fields';
+import { FormPeople } from './parts/FormPeople';
+import { FormPicker } from './parts/Picker';
+import { roomRows } from './parts/rows';
+import { Talks } from './parts/Talks';
 import { useCancelling } from './parts/useCancelling';
 import { useConsole } from './parts/useConsole';
 
@@ -49,6 +49,7 @@ function Warnings({ session }: { session: Session }) {
   return own.map(({ name, sessions }, index) => (
     <Banner
       key={index}
+      inset
       tone="danger"
       message={t('console.alsoIn', {
         name,
@@ -56,33 +57,6 @@ function Warnings({ session }: { session: Session }) {
       })}
     />
   ));
-}
-
-function Talks({ sessionId }: { sessionId: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { programme } = useConsole();
-  const talks = [...programme.talkById.values()]
-    .filter(talk => talk.sessionId === sessionId)
-    .sort((a, b) => a.position - b.position);
-  return (
-    <View>
-      <Heading>{t('console.talks')}</Heading>
-      {talks.map(({ id, title, number, cancelled }) => (
-        <ListRow
-          key={id}
-          label={title}
-          detail={joined(cancelled && t('console.cancelled'), number)}
-          onPress={() => navigation.navigate('EditTalk', { id, sessionId })}
-        />
-      ))}
-      <Button
-        kind="plain"
-        label={t('console.addTalk')}
-        onPress={() => navigation.navigate('EditTalk', { sessionId })}
-      />
-    </View>
-  );
 }
 
 export default function EditSessionScreen({
@@ -93,7 +67,6 @@ export default function EditSessionScreen({
   const { id } = route.params;
   const session = programme.sessionById.get(id ?? '');
   const rooms = useMemo(() => roomRows(programme), [programme]);
-  const timeHint = t('console.timeHint', { zone: programme.zone.name });
   return (
     <StoredEditor<SessionFields>
       title={t('console.session')}
@@ -106,70 +79,74 @@ export default function EditSessionScreen({
       {({ control }) => (
         <>
           {session && <Warnings session={session} />}
-          <FormText
+          <EntryFields
             control={control}
-            name="title"
-            label={t('console.titleField')}
-          />
-          <FormText
-            control={control}
-            name="date"
-            label={t('console.date')}
-            hint={t('console.dateHint')}
-          />
-          <FormText
-            control={control}
-            name="start"
-            label={t('console.start')}
-            hint={timeHint}
-          />
-          <FormText control={control} name="end" label={t('console.end')} />
-          <FormText
-            control={control}
-            name="endDate"
-            label={t('console.endDate')}
-          />
-          <FormPicker
-            control={control}
-            name="roomId"
-            label={t('console.room')}
-            rows={rooms}
-            none={t('console.none')}
-          />
-          <FormChoice
-            control={control}
-            name="type"
-            label={t('console.type')}
-            options={SESSION_TYPES.map(value => ({
-              value,
-              label: t(`sessionTypes.${value}`),
-            }))}
-          />
-          <FormText
-            control={control}
-            name="typeLabel"
-            label={t('console.typeLabel')}
-          />
-          <FormText control={control} name="track" label={t('console.track')} />
-          <FormText control={control} name="code" label={t('console.code')} />
-          <FormPeople
-            control={control}
-            name="chairIds"
-            label={t('console.chairs')}
-          />
-          <FormPeople
-            control={control}
-            name="speakerIds"
-            label={t('console.speakers')}
-          />
-          <FormText
-            control={control}
-            name="abstract"
-            label={t('console.abstract')}
-            multiline
-          />
-          {session && <Talks sessionId={session.id} />}
-          {session && <Attachments owner={session} />}
+            timeHint={t('console.timesIn', { zone: programme.zone.name })}
+            within={
+              <FieldRow>
+                <FormDate
+                  control={control}
+                  name="date"
+                  label={t('console.date')}
+                />
+                <FormDate
+                  control={control}
+                  name="endDate"
+                  label={t('console.lastDate')}
+                  hint={t('console.lastDateHint')}
+                />
+              </FieldRow>
+            }
+          >
+            <FormPicker
+              control={control}
+              name="roomId"
+              label={t('console.room')}
+              rows={rooms}
+              none={t('console.none')}
+            />
+            <FormChoice
+              control={control}
+              name="type"
+              label={t('console.type')}
+              options={SESSION_TYPES.map(value => ({
+                value,
+                label: t(`sessionTypes.${value}`),
+              }))}
+            />
+            <FormText
+              control={control}
+              name="typeLabel"
+              label={t('console.typeLabel')}
+            />
+            <FieldRow>
+              <FormText
+                control={control}
+                name="track"
+                label={t('console.track')}
+              />
+              <FormText
+                control={control}
+                name="code"
+                label={t('console.code')}
+              />
+            </FieldRow>
+            <FormPeople
+              control={control}
+              name="chairIds"
+              label={t('console.chairs')}
+            />
+          </EntryFields>
+          {session ? (
+            <>
+              <Talks session={session} />
+              <Attachments owner={session} />
+            </>
+          ) : (
+            <AppText size={14} color="secondary">
+              {t('console.saveFirst')}
+            </AppText>
+          )}
         </>
       )}
     </StoredEditor>

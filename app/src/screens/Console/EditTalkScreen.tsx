@@ -7,7 +7,9 @@ import { api } from '../../shared/redux/appStore';
 import { useFormat } from '../../shared/utils/useFormat';
 import { Attachments } from './parts/Attachments';
 import { StoredEditor } from './parts/Editor';
-import { FormPicker, FormPeople } from './parts/Picker';
+import { EntryFields } from './parts/EntryFields';
+import { FieldRow } from './parts/fields';
+import { FormPicker } from './parts/Picker';
 import { sessionRow } from './parts/rows';
 import { useCancelling } from './parts/useCancelling';
 import { useConsole } from './parts/useConsole';
@@ -44,45 +46,31 @@ export default function EditTalkScreen({ route }: ScreenProps<'EditTalk'>) {
     >
       {({ control }) => (
         <>
-          <FormText
+          <EntryFields
             control={control}
-            name="title"
-            label={t('console.titleField')}
-          />
-          <FormPicker
-            control={control}
-            name="sessionId"
-            label={t('console.session')}
-            rows={sessions}
-          />
-          <FormText
-            control={control}
-            name="start"
-            label={t('console.start')}
-            hint={t('console.timeHint', { zone: programme.zone.name })}
-          />
-          <FormText control={control} name="end" label={t('console.end')} />
-          <FormText
-            control={control}
-            name="number"
-            label={t('import.collisionFields.number')}
-          />
-          <FormText
-            control={control}
-            name="board"
-            label={t('import.collisionFields.board')}
-          />
-          <FormPeople
-            control={control}
-            name="speakerIds"
-            label={t('console.speakers')}
-          />
-          <FormText
-            control={control}
-            name="abstract"
-            label={t('console.abstract')}
-            multiline
-          />
+            timeHint={t('console.talkTimes', { zone: programme.zone.name })}
+            within={
+              <FormPicker
+                control={control}
+                name="sessionId"
+                label={t('console.session')}
+                rows={sessions}
+              />
+            }
+          >
+            <FieldRow>
+              <FormText
+                control={control}
+                name="number"
+                label={t('import.collisionFields.number')}
+              />
+              <FormText
+                control={control}
+                name="board"
+                label={t('import.collisionFields.board')}
+              />
+            </FieldRow>
+          </EntryFields>
           {talk && <Attachments owner={talk} />}
         </>
       )}

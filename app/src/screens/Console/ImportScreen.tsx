@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import type {
-  ImportReport,
-  ImportState,
-} from '@congress/core/contract/imports';
+import type { ImportReport } from '@congress/core/contract/imports';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
+import { Failure } from '../../components/Failure';
+import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
-import { Failure } from './parts/Failure';
+import { Refused } from '../../network/errors';
+import { Footer } from './parts/Footer';
 import {
   ColumnChooser,
   DateOrderChooser,
@@ -18,84 +18,34 @@ import {
   type Choosing,
 } from './parts/ImportChoosers';
 import { ImportSummary } from './parts/ImportSummary';
-import { useImport } from './parts/useImport';
+import { useImport, type Outcome } from './parts/useImport';
 
-function Refusal({
-  refusal,
-  ...choosing
-}: Choosing & { refusal: Extract<ImportState, { status: 'refused' }> }) {
+/** The choices that the file asks for, and those made for it already, which can be corrected. */
+function Choices({ outcome, ...choosing }: Choosing & { outcome: Outcome }) {
   const { t } = useTranslation();
-  const { code, details, columns } = refusal;
+  const { dateOrder, startDate, preferFile = false } = choosing.choices;
+  const report = outcome.status === 'done' ? outcome.report : undefined;
+  const refusal = outcome.status === 'refused' ? outcome : undefined;
+  const columns = (report ?? refusal)?.columns ?? [];
   return (
     <>
-      <Banner
-        tone="danger"
-        message={t(`errors.${code}`, {
-          replace: details,
-          defaultValue: t('errors.unknown'),
-        })}
-      />
-      {columns && <ColumnChooser {...choosing} columns={columns} />}
-      {code === 'import_date_order' && <DateOrderChooser {...choosing} />}
-      {code === 'import_start_date' && <StartDateChooser {...choosing} />}
-      <Button
-        kind="plain"
-        label={t('common.retry')}
-        onPress={() => choosing.preview()}
-      />
-    </>
-  );
-}
-
-function Preview({
-  report,
-  apply,
-  ...choosing
-}: Choosing & { report: ImportReport; apply(force: boolean): void }) {
-  const { t } = useTranslation();
-  const {
-    needsConfirmation,
-    removed,
-    talksRemoved,
-    collisions,
-    types,
-    columns,
-  } = report;
-  const { preferFile = false } = choosing.choices;
-  async function confirmAndApply() {
-    const message = t('errors.import_needs_force', {
-      sessions: removed,
-      talks: talksRemoved,
-    });
-    if (
-      !needsConfirmation ||
-      (await confirm({
-        title: t('import.apply'),
-        message,
-        confirmLabel: t('import.apply'),
-        destructive: true,
-      }))
-    ) {
-      apply(needsConfirmation);
-    }
-  }
-  return (
-    <>
-      <Banner message={t('import.preview')} />
-      <ImportSummary report={report} />
-      {(collisions.length > 0 || preferFile) && (
+      {report && (report.collisions.length > 0 || preferFile) && (
         <SwitchRow
           label={t('import.preferFile')}
           value={preferFile}
+          disabled={choosing.isBusy}
           onChange={value => choosing.preview({ preferFile: value })}
         />
       )}
-      <Button
-        testID="apply-import"
-        label={t('import.apply')}
-        onPress={confirmAndApply}
-      />
-      {types.length > 0 && <TypeChooser {...choosing} types={types} />}
+      {(dateOrder || refusal?.code === 'import_date_order') && (
+        <DateOrderChooser {...choosing} />
+      )}
+      {(startDate || refusal?.code === 'import_start_date') && (
+        <StartDateChooser {...choosing} />
+      )}
+      {report && report.types.length > 0 && (
+        <TypeChooser {...choosing} types={report.types} />
+      )}
       {columns.length > 0 && <ColumnChooser {...choosing} columns={columns} />}
     </>
   );
@@ -103,35 +53,89 @@ function Preview({
 
 export default function ImportScreen() {
   const { t } = useTranslation();
-  const { fileName, state, isBusy, error, pick, apply, ...choosing } =
+  const { fileName, stage, outcome, error, pick, apply, ...choosing } =
     useImport();
-  const settled = isBusy ? null : state;
+  const report = outcome?.status === 'done' ? outcome.report : undefined;
+  const preview = report?.applied ? undefined : report;
+  const failure =
+    outcome?.status === 'refused'
+      ? new Refused(outcome.code, 422, outcome.message, outcome.details)
+      : error;
+
+  async function confirmAndApply({
+    needsConfirmation,
+    removed,
+    talksRemoved,
+  }: ImportReport) {
+    const question = {
+      title: t('import.apply'),
+      message: t('errors.import_needs_force', {
+        sessions: removed,
+        talks: talksRemoved,
+      }),
+      confirmLabel: t('import.apply'),
+      destructive: true,
+    };
+    if (!needsConfirmation || (await confirm(question))) {
+      apply(needsConfirmation);
+    }
+  }
+
+  const footer = stage ? (
+    <Button
+      busy
+      label={t(
+        stage === 'sending' ? 'import.sending' : `import.stages.${stage}`,
+      )}
+    />
+  ) : (
+    preview && (
+      <Button
+        testID="apply-import"
+        label={t('import.apply')}
+        onPress={() => confirmAndApply(preview)}
+      />
+    )
+  );
   return (
-    <Screen scroll title={t('console.import')}>
-      <AppText color="secondary">{fileName ?? t('import.hint')}</AppText>
+    <Screen
+      scroll
+      title={t('console.import')}
+      footer={footer && <Footer>{footer}</Footer>}
+    >
+      {fileName ? (
+        <Heading>{fileName}</Heading>
+      ) : (
+        <AppText color="secondary">{t('import.hint')}</AppText>
+      )}
       <Button
         testID="choose-file"
         kind={fileName ? 'secondary' : 'primary'}
-        label={t('import.choose')}
-        busy={isBusy}
+        label={t(fileName ? 'import.chooseAnother' : 'import.choose')}
+        disabled={choosing.isBusy}
         onPress={pick}
       />
-      <Failure error={error} />
-      {isBusy && state?.status === 'running' && (
-        <Banner message={t(`import.stages.${state.stage}`)} />
+      <Failure error={failure} />
+      {report && (
+        <>
+          <Banner
+            inset
+            testID={preview ? undefined : 'import-done'}
+            message={t(preview ? 'import.preview' : 'import.done')}
+          />
+          <ImportSummary report={report} />
+        </>
       )}
-      {settled?.status === 'refused' && (
-        <Refusal {...choosing} refusal={settled} />
+      {outcome && !report?.applied && (
+        <Choices {...choosing} outcome={outcome} />
       )}
-      {settled?.status === 'done' &&
-        (settled.report.applied ? (
-          <>
-            <Banner testID="import-done" message={t('import.done')} />
-            <ImportSummary report={settled.report} />
-          </>
-        ) : (
-          <Preview {...choosing} report={settled.report} apply={apply} />
-        ))}
+      {fileName && failure && (
+        <Button
+          kind="plain"
+          label={t('common.retry')}
+          onPress={() => choosing.preview()}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { readAddressList, ticketOrder } from '@congress/core/console/fields';
+import {
+  MOST_TICKETS,
+  readAddressList,
+  ticketOrder,
+} from '@congress/core/console/fields';
 import { role } from '@congress/core/contract/fields';
 import { ROLES } from '@congress/core/people';
 import { Banner } from '../../components/Banner';
@@ -15,7 +19,11 @@ const orderFields = z.object({
   list: z
     .string()
     .refine(list => list.trim() !== '', 'required')
-    .refine(list => readAddressList(list).wrong.length === 0, 'email'),
+    .refine(list => readAddressList(list).wrong.length === 0, 'email')
+    .refine(
+      list => readAddressList(list).emails.length <= MOST_TICKETS,
+      'tooManyAddresses',
+    ),
   role: z.union([role, z.literal('')]),
   type: ticketOrder.shape.type.unwrap(),
 });
@@ -58,6 +66,7 @@ export default function IssueTicketsScreen() {
             />
             {wrong.length > 0 && (
               <Banner
+                inset
                 tone="danger"
                 message={t('console.notAddresses', {
                   list: wrong.slice(0, 10).join('; '),

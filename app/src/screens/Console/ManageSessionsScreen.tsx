@@ -20,14 +20,11 @@ export default function ManageSessionsScreen() {
       session => session.cancelled,
     );
     return [...programme.sessions, ...cancelled].map(session => {
-      const row = sessionRow(programme, format, session);
       return {
-        ...row,
-        detail: joined(
-          session.cancelled && t('console.cancelled'),
-          clashing.has(session) && t('console.doubleBooked'),
-          row.detail,
-        ),
+        ...sessionRow(programme, format, session),
+        warning: session.cancelled
+          ? t('console.cancelled')
+          : clashing.has(session) && t('console.doubleBooked'),
         keywords: programme.talksBySession
           .get(session.id)
           ?.map(talk => joined(talk.number, talk.title))

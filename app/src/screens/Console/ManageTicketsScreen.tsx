@@ -34,12 +34,8 @@ export default function ManageTicketsScreen({
     .map(ticket => ({
       ...ticket,
       label: ticket.email,
-      detail: joined(
-        ticket.status === 'revoked' && t('console.revoked'),
-        ticket.holderName,
-        t(`roles.${ticket.role}`),
-        ticket.type,
-      ),
+      warning: ticket.status === 'revoked' && t('console.revoked'),
+      detail: joined(ticket.holderName, t(`roles.${ticket.role}`), ticket.type),
     }));
   return (
     <>

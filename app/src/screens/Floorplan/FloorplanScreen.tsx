@@ -16,11 +16,13 @@ import { ZoomView } from '../../components/ZoomView';
 import type { ScreenProps } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
+import { byName } from '../../shared/utils/byName';
+import { PIN_ICONS } from '../../shared/utils/pinIcons';
 import { spacing } from '../../styles/spacing';
-import { PIN_ICONS, PinMarker } from './PinMarker';
+import { PinMarker } from './PinMarker';
 
-function matches({ label }: Pin, query: string) {
-  const words = wordsOf(label);
+function matches(names: string, query: string) {
+  const words = wordsOf(names);
   return wordsOf(query).every(typed =>
     words.some(word => word.startsWith(typed)),
   );
@@ -30,8 +32,8 @@ export default function FloorplanScreen({
   route: { params },
 }: ScreenProps<'Floorplan'>) {
   const { t } = useTranslation();
-  const { levels = [], pins = [] } =
-    useAppSelector(selectProgramme)?.venue ?? {};
+  const programme = useAppSelector(selectProgramme);
+  const { levels = [], pins = [] } = programme?.venue ?? {};
   const [choice, setChoice] = useState<{
     roomId?: string;
     pinId?: string;
@@ -43,6 +45,10 @@ export default function FloorplanScreen({
   );
   const levelOf = (id?: string) => levels.find(each => each.id === id);
   const level = levelOf(selected?.levelId ?? choice.levelId) ?? levels[0];
+
+  /** A pin may say "A" where the programme says "Hall A". */
+  const namesOf = ({ label, roomId }: Pin) =>
+    `${label} ${programme?.roomById.get(roomId ?? '')?.name ?? ''}`;
 
   function select(pin: Pin) {
     Keyboard.dismiss();
@@ -71,7 +77,7 @@ export default function FloorplanScreen({
       />
       {query.trim() ? (
         <FlatList
-          data={pins.filter(pin => matches(pin, query))}
+          data={byName(pins.filter(pin => matches(namesOf(pin), query)))}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.results}
           ListEmptyComponent={<EmptyState title={t('floorplan.noMatch')} />}

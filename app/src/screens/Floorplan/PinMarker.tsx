@@ -1,17 +1,9 @@
-import InfoIcon from 'lucide-react-native/icons/info';
-import DoorIcon from 'lucide-react-native/icons/door-open';
-import StoreIcon from 'lucide-react-native/icons/store';
 import { Animated, View } from 'react-native';
 import type { Pin } from '@congress/core/programme/model';
 import { Touchable } from '../../components/Touchable';
+import { PIN_ICONS } from '../../shared/utils/pinIcons';
 import { radius, TARGET } from '../../styles/spacing';
 import { makeStyles, useColors } from '../../styles/theme';
-
-export const PIN_ICONS = {
-  room: DoorIcon,
-  booth: StoreIcon,
-  service: InfoIcon,
-};
 
 interface Props {
   pin: Pin;
@@ -37,11 +29,10 @@ export function PinMarker({ pin, selected, scale, onPress }: Props) {
         onPress={onPress}
         style={styles.target}
       >
-        <View style={[styles.dot, selected && styles.selected]}>
-          <Symbol
-            size={selected ? 22 : 11}
-            color={selected ? colors.onDanger : colors.onPrimary}
-          />
+        <View style={selected && styles.halo}>
+          <View style={[styles.dot, selected && styles.selected]}>
+            <Symbol size={selected ? 22 : 12} color={colors.onPrimary} />
+          </View>
         </View>
       </Touchable>
     </Animated.View>
@@ -55,7 +46,12 @@ const useStyles = makeStyles(colors => ({
     marginTop: -TARGET / 2,
   },
   onTop: { zIndex: 1 },
-  target: { alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   dot: {
     padding: 2,
     borderRadius: radius.round,
@@ -63,5 +59,10 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.paper,
     backgroundColor: colors.primary,
   },
-  selected: { padding: 8, backgroundColor: colors.danger },
+  selected: { padding: 7 },
+  halo: {
+    padding: 4,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -7,6 +7,7 @@ import { signInCode } from '@congress/core/contract/accounts';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormText } from '../../components/FormText';
+import { Heading } from '../../components/Heading';
 import { signIn } from '../../shared/redux/account';
 import { api } from '../../shared/redux/appStore';
 import { useAppDispatch } from '../../shared/redux/hooks';
@@ -34,13 +35,15 @@ export function CodeStep({
     mutationFn: async (code: string) =>
       dispatch(signIn(await api.call('verifyCode', { body: { email, code } }))),
   });
-  const submit = handleSubmit(({ code }) => verify.mutate(code));
+  const submit = handleSubmit(({ code }) => {
+    if (!verify.isPending) {
+      verify.mutate(code);
+    }
+  });
   return (
     <>
-      <AppText role="heading" size={24} weight="bold">
-        {t('signIn.codeTitle')}
-      </AppText>
-      <AppText color="secondary">
+      <Heading>{t('signIn.codeTitle')}</Heading>
+      <AppText size={14} color="secondary">
         {t(`signIn.sent.${delivery}`, { email })}
       </AppText>
       <FormText

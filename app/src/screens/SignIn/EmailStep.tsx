@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Failure } from '../../components/Failure';
 import { FormText } from '../../components/FormText';
-import { LanguageChoice } from '../../components/LanguageChoice';
+import { Heading } from '../../components/Heading';
 import { PasskeySignIn } from '../../components/PasskeySignIn';
 import { Refused } from '../../network/errors';
 import {
@@ -56,14 +56,19 @@ export function EmailStep({
     onSuccess: ({ delivery }, values) =>
       onSent({ email: values.email, delivery }),
   });
-  const submit = handleSubmit(values => request.mutate(values));
+  const submit = handleSubmit(values => {
+    // The keyboard's key isn't disabled with the button, and each request uses up one of the hour's codes.
+    if (!request.isPending) {
+      request.mutate(values);
+    }
+  });
   const { error, variables } = request;
   return (
     <>
-      <AppText role="heading" size={24} weight="bold">
-        {t('signIn.title')}
+      <Heading>{t('signIn.title')}</Heading>
+      <AppText size={14} color="secondary">
+        {t('signIn.intro')}
       </AppText>
-      <AppText color="secondary">{t('signIn.intro')}</AppText>
       {ASKS_FOR_SERVER && (
         <FormText
           control={control}
@@ -85,6 +90,7 @@ export function EmailStep({
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="send"
         onSubmitEditing={submit}
       />
       <Failure error={error} />
@@ -104,7 +110,6 @@ export function EmailStep({
           />
         )}
       <PasskeySignIn />
-      <LanguageChoice />
     </>
   );
 }

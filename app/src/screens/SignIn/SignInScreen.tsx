@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
 import { CodeStep, type CodeRequest } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { Welcome } from './Welcome';
 
 export default function SignInScreen() {
-  const { t } = useTranslation();
   const [request, setRequest] = useState<CodeRequest | null>(null);
   const [hasCode, setHasCode] = useState(false);
   return (
-    <Screen scroll back={false} title={t('common.appName')}>
+    <Welcome>
       {request && hasCode ? (
         <CodeStep {...request} onBack={() => setHasCode(false)} />
       ) : (
@@ -21,6 +19,6 @@ export default function SignInScreen() {
           }}
         />
       )}
-    </Screen>
+    </Welcome>
   );
 }

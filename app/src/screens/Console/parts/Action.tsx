@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/confirm';
-import { Failure } from './Failure';
+import { Failure } from '../../../components/Failure';
 import { useChange } from './useConsole';
 
 interface Props extends ComponentProps<typeof Button> {
@@ -24,7 +24,10 @@ export function Action({ question, run, onDone, ...button }: Props) {
         destructive: true,
       }))
     ) {
-      change.mutateAsync().then(onDone, () => {});
+      change.mutateAsync().then(
+        () => onDone?.(),
+        () => {},
+      );
     }
   }
   return (

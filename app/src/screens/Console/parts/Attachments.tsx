@@ -1,13 +1,16 @@
+import RemoveIcon from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@congress/core/limits';
 import {
   ATTACHMENT_KINDS,
   type Attachment,
 } from '@congress/core/programme/model';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
 import { api } from '../../../shared/redux/appStore';
 import { pickDocument } from '../../../shared/services/documents';
 import { Action } from './Action';
-import { Heading } from './Heading';
 import { useConsole } from './useConsole';
 
 export function Attachments({
@@ -29,24 +32,27 @@ export function Attachments({
     }
   }
   return (
-    <>
+    <Card>
       <Heading>{t('console.attachments')}</Heading>
       {owner.attachments.map(({ id, name }) => (
         <Action
           key={id}
           kind="plain"
+          icon={RemoveIcon}
           label={t('console.remove', { name })}
           question={t('console.deleteQuestion')}
           run={() => api.call('deleteAttachment', item(id))}
         />
       ))}
-      {ATTACHMENT_KINDS.map(kind => (
-        <Action
-          key={kind}
-          label={t(`console.attach.${kind}`)}
-          run={() => attach(kind)}
-        />
-      ))}
-    </>
+      <ButtonRow>
+        {ATTACHMENT_KINDS.map(kind => (
+          <Action
+            key={kind}
+            label={t(`console.attach.${kind}`)}
+            run={() => attach(kind)}
+          />
+        ))}
+      </ButtonRow>
+    </Card>
   );
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
-import { congressFields } from '@congress/core/console/fields';
+import {
+  congressFields,
+  type CongressForm,
+} from '@congress/core/console/fields';
 import { FormText } from '../../../components/FormText';
 import { Editor, type EditorProps } from './Editor';
+import { FieldRow, FormDate } from './fields';
 
 export function CongressEditor(
-  props: Pick<
-    EditorProps<z.output<typeof congressFields>>,
-    'title' | 'initial' | 'save'
-  >,
+  props: Pick<EditorProps<CongressForm>, 'title' | 'initial' | 'save' | 'load'>,
 ) {
   const { t } = useTranslation();
   return (
@@ -16,18 +16,18 @@ export function CongressEditor(
       {({ control }) => (
         <>
           <FormText control={control} name="name" label={t('console.name')} />
-          <FormText
-            control={control}
-            name="startDate"
-            label={t('console.firstDay')}
-            hint={t('console.dateHint')}
-          />
-          <FormText
-            control={control}
-            name="endDate"
-            label={t('console.lastDay')}
-            hint={t('console.dateHint')}
-          />
+          <FieldRow>
+            <FormDate
+              control={control}
+              name="startDate"
+              label={t('console.firstDay')}
+            />
+            <FormDate
+              control={control}
+              name="endDate"
+              label={t('console.lastDay')}
+            />
+          </FieldRow>
           <FormText
             control={control}
             name="timezone"

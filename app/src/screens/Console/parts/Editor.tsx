@@ -6,35 +6,33 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  useNavigation,
-  useRoute,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useQuery, skipToken } from '@tanstack/react-query';
 import type { z } from 'zod';
+import type { Was } from '@congress/core/console/fields';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { confirm } from '../../../components/confirm';
+import { Failure } from '../../../components/Failure';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Refused } from '../../../network/errors';
-import { spacing, CONTENT_WIDTH } from '../../../styles/spacing';
+import { useDiscardGuard } from '../../../shared/utils/useDiscardGuard';
 import { Action } from './Action';
-import { Failure } from './Failure';
+import { Footer } from './Footer';
 import { useChange } from './useConsole';
 
 export interface EditorProps<Values extends FieldValues> {
   title: string;
   schema: z.ZodType<Values, Values>;
   initial: Values;
-  save(values: Values): Promise<unknown>;
+  /** `was` holds the values as they were read. */
+  save(values: Values, was: Was): Promise<unknown>;
   saveLabel?: string;
   /** Something outside the fields is still missing. */
   isIncomplete?: boolean;
+  /** Something outside the fields has changed. */
+  isChanged?: boolean;
   /** Reads the stored values, to merge with after someone else's change. */
   load?(): Promise<Values>;
   /** The screen closes once this has run. */
@@ -50,13 +48,13 @@ export function Editor<Values extends FieldValues>({
   save,
   saveLabel,
   isIncomplete,
+  isChanged = false,
   load,
   removal,
   children,
 }: EditorProps<Values>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
   const [isDone, setDone] = useState(false);
   const form = useForm<Values, unknown, Values>({
     resolver: zodResolver(schema),
@@ -76,7 +74,7 @@ export function Editor<Values extends FieldValues>({
   }
   const saving = useChange(async (values: Values) => {
     try {
-      await save(values);
+      await save(values, defaultValues);
     } catch (error) {
       if (load && error instanceof Refused && error.code === 'edit_conflict') {
         keepEditsOver(await load());
@@ -85,17 +83,7 @@ export function Editor<Values extends FieldValues>({
     }
   });
 
-  usePreventRemove(isDirty && !isDone, async ({ data }) => {
-    if (
-      await confirm({
-        title: t('console.discardQuestion'),
-        confirmLabel: t('console.discard'),
-        destructive: true,
-      })
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard((isDirty || isChanged) && !isDone);
   useEffect(() => {
     if (isDone && navigation.isFocused()) {
       navigation.goBack();
@@ -108,9 +96,9 @@ export function Editor<Values extends FieldValues>({
       scroll
       title={title}
       footer={
-        <View style={[styles.footer, { marginBottom: bottom }]}>
+        <Footer>
           {Object.keys(errors).length > 0 && (
-            <Banner tone="danger" message={t('console.checkFields')} />
+            <Banner inset tone="danger" message={t('console.checkFields')} />
           )}
           <Failure error={saving.error} />
           <Button
@@ -122,11 +110,17 @@ export function Editor<Values extends FieldValues>({
               saving.mutate(values, { onSuccess: close }),
             )}
           />
-        </View>
+        </Footer>
       }
     >
       {children(form)}
-      {removal && <Action {...removal} onDone={close} />}
+      {removal && (
+        // With no question asked yet, leaving asks about typed text.
+        <Action
+          {...removal}
+          onDone={removal.question ? close : navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }
@@ -150,13 +144,3 @@ export function StoredEditor<Values extends FieldValues>(
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    padding: spacing.md,
-    gap: spacing.sm,
-  },
-});

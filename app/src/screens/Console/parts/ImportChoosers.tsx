@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { day } from '@congress/core/contract/fields';
+import { date } from '@congress/core/console/fields';
 import {
   COLUMN_FIELDS,
   type ImportChoices,
@@ -11,12 +11,16 @@ import { SESSION_TYPES } from '@congress/core/programme/model';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Choice } from '../../../components/Choice';
+import { Heading } from '../../../components/Heading';
 import { TextField } from '../../../components/TextField';
-import { Heading } from './Heading';
+import { FieldRow } from './fields';
 import { Picker } from './Picker';
+
+const PICKER_WIDTH = 260;
 
 export interface Choosing {
   choices: ImportChoices;
+  isBusy: boolean;
   /** Previews the file again, with these choices changed. */
   preview(changed?: ImportChoices): void;
 }
@@ -24,6 +28,7 @@ export interface Choosing {
 export function ColumnChooser({
   columns,
   choices,
+  isBusy,
   preview,
 }: Choosing & { columns: ImportColumns }) {
   const { t } = useTranslation();
@@ -41,16 +46,20 @@ export function ColumnChooser({
   return (
     <Card>
       <Heading>{t('import.columns')}</Heading>
-      {columns.map(({ header, field }, index) => (
-        <Picker
-          key={index}
-          label={header}
-          rows={rows}
-          none={t('import.unused')}
-          value={field ?? ''}
-          onChange={id => choose(header, id)}
-        />
-      ))}
+      <FieldRow least={PICKER_WIDTH}>
+        {' '}
+        {columns.map(({ header, field }, index) => (
+          <Picker
+            key={index}
+            label={header}
+            rows={rows}
+            disabled={isBusy}
+            none={t('import.unused')}
+            value={field ?? ''}
+            onChange={id => choose(header, id)}
+          />
+        ))}
+      </FieldRow>{' '}
     </Card>
   );
 }
@@ -58,6 +67,7 @@ export function ColumnChooser({
 export function TypeChooser({
   types,
   choices,
+  isBusy,
   preview,
 }: Choosing & Pick<ImportReport, 'types'>) {
   const { t } = useTranslation();
@@ -68,22 +78,26 @@ export function TypeChooser({
   return (
     <Card>
       <Heading>{t('import.types')}</Heading>
-      {types.map(({ label, type, sessions }, index) => (
-        <Picker
-          key={index}
-          label={`${label} (${sessions})`}
-          rows={rows}
-          value={type}
-          onChange={id =>
-            preview({
-              types: {
-                ...choices.types,
-                [label]: SESSION_TYPES.find(each => each === id) ?? type,
-              },
-            })
-          }
-        />
-      ))}
+      <FieldRow least={PICKER_WIDTH}>
+        {' '}
+        {types.map(({ label, type, sessions }, index) => (
+          <Picker
+            key={index}
+            label={`${label} (${sessions})`}
+            rows={rows}
+            disabled={isBusy}
+            value={type}
+            onChange={id =>
+              preview({
+                types: {
+                  ...choices.types,
+                  [label]: SESSION_TYPES.find(each => each === id) ?? type,
+                },
+              })
+            }
+          />
+        ))}
+      </FieldRow>{' '}
     </Card>
   );
 }
@@ -103,21 +117,33 @@ export function DateOrderChooser({ choices, preview }: Choosing) {
   );
 }
 
-export function StartDateChooser({ preview }: Choosing) {
+export function StartDateChooser({ choices, isBusy, preview }: Choosing) {
   const { t } = useTranslation();
-  const [startDate, setStartDate] = useState('');
+  const [typed, setTyped] = useState(choices.startDate ?? '');
+  const [isWrong, setWrong] = useState(false);
+  function submit() {
+    const startDate = date.safeParse(typed).data;
+    setWrong(!startDate);
+    if (startDate) {
+      preview({ startDate });
+    }
+  }
   return (
     <>
       <TextField
         label={t('console.firstDay')}
-        hint={t('console.dateHint')}
-        value={startDate}
-        onChangeText={setStartDate}
+        placeholder={t('console.dateHint')}
+        keyboardType="numbers-and-punctuation"
+        error={isWrong ? t('validation.isoDate') : undefined}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
       />
       <Button
+        kind="secondary"
         label={t('common.continue')}
-        disabled={!day.safeParse(startDate).success}
-        onPress={() => preview({ startDate })}
+        disabled={isBusy}
+        onPress={submit}
       />
     </>
   );

@@ -1,18 +1,76 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ImportReport } from '@congress/core/contract/imports';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
+import { Pill } from '../../../components/Pill';
 import { useFormat } from '../../../shared/utils/useFormat';
 import { spacing } from '../../../styles/spacing';
-import { Heading } from './Heading';
 import { joined } from './rows';
 import { useConsole } from './useConsole';
 
+const KINDS = ['added', 'moved', 'edited', 'removed'] as const;
 const FIRST_LINES = 5;
 const MORE_LINES = 100;
+
+function Line({ text }: { text: string }) {
+  const [first, ...others] = text.split('\n');
+  return (
+    <View>
+      <AppText size={14}>{first}</AppText>
+      {others.length > 0 && (
+        <AppText size={14} color="secondary">
+          {others.join('\n')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function Counts({ report }: { report: ImportReport }) {
+  const { t } = useTranslation();
+  const { added, moved, edited, removed } = report;
+  const groups = [
+    [t('import.sessions'), { added, moved, edited, removed }],
+    [
+      t('console.talks'),
+      {
+        added: report.talksAdded,
+        moved: 0,
+        edited: report.talksEdited,
+        removed: report.talksRemoved,
+      },
+    ],
+  ] as const;
+  const changed = groups.filter(([, counts]) =>
+    KINDS.some(kind => counts[kind] > 0),
+  );
+  return (
+    <Card testID="import-counts">
+      {changed.length === 0 && <AppText>{t('import.unchanged')}</AppText>}
+      {changed.map(([title, counts]) => (
+        <View key={title} style={styles.counts}>
+          <AppText weight="medium" style={styles.title}>
+            {title}
+          </AppText>
+          {KINDS.filter(kind => counts[kind] > 0).map(kind => (
+            <Pill
+              key={kind}
+              tone={kind === 'removed' ? 'danger' : 'tint'}
+              label={t('import.count', {
+                kind: t(`import.${kind}`),
+                total: counts[kind],
+              })}
+            />
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
 
 function Lines({
   title,
@@ -26,12 +84,10 @@ function Lines({
   const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_LINES);
   return lines.length === 0 ? null : (
-    <Card style={styles.lines}>
+    <Card>
       <Heading>{`${title} (${total ?? lines.length})`}</Heading>
       {lines.slice(0, shown).map((line, index) => (
-        <AppText key={index} size={14}>
-          {line}
-        </AppText>
+        <Line key={index} text={line} />
       ))}
       {lines.length > shown && (
         <Button
@@ -69,9 +125,7 @@ export function ImportSummary({ report }: { report: ImportReport }) {
       );
   return (
     <>
-      <AppText testID="import-counts">
-        {t('import.counts', { replace: report })}
-      </AppText>
+      <Counts report={report} />
       <Lines title={t('import.skipped')} lines={problems(true)} />
       <Lines
         title={t('import.removed')}
@@ -107,4 +161,7 @@ export function ImportSummary({ report }: { report: ImportReport }) {
   );
 }
 
-const styles = StyleSheet.create({ lines: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  title: { width: '100%' },
+});

@@ -1,14 +1,20 @@
 import AddIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { ForwardIcon } from '../../../assets/icons';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { SyncBanner } from '../../../components/SyncBanner';
+import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../styles/spacing';
+import { useColors } from '../../../styles/theme';
 import { useMatches, type Row } from './useMatches';
 
 interface Props<Item> {
@@ -18,6 +24,26 @@ interface Props<Item> {
   empty: string;
   onOpen(row: Item): void;
   onAdd?(): void;
+}
+
+function RowCard({ row, onPress }: { row: Row; onPress(): void }) {
+  const colors = useColors();
+  return (
+    <Touchable testID="console-row" onPress={onPress} style={styles.row}>
+      <Card style={styles.card}>
+        <View style={styles.words}>
+          <AppText weight="medium">{row.label}</AppText>
+          {row.warning ? <Pill tone="danger" label={row.warning} /> : null}
+          {row.detail ? (
+            <AppText size={14} color="secondary">
+              {row.detail}
+            </AppText>
+          ) : null}
+        </View>
+        <ForwardIcon size={20} color={colors.secondary} />
+      </Card>
+    </Touchable>
+  );
 }
 
 export function SearchedList<Item extends Row>({
@@ -51,6 +77,7 @@ export function SearchedList<Item extends Row>({
         )
       }
     >
+      <SyncBanner />
       <SearchField
         testID="console-search"
         label={t('console.search')}
@@ -64,15 +91,9 @@ export function SearchedList<Item extends Row>({
           keyExtractor={row => row.id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
           onEndReached={onEndReached}
           renderItem={({ item }) => (
-            <ListRow
-              testID="console-row"
-              label={item.label}
-              detail={item.detail}
-              onPress={() => onOpen(item)}
-            />
+            <RowCard row={item} onPress={() => onOpen(item)} />
           )}
           ListEmptyComponent={
             <EmptyState title={query ? t('console.noMatch') : empty} />
@@ -97,6 +118,12 @@ export function ListScreen<Item extends Row>(props: Props<Item>) {
 }
 
 const styles = StyleSheet.create({
-  search: { margin: spacing.md },
-  list: { paddingHorizontal: spacing.lg },
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+  row: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
+  words: { flex: 1, gap: 2 },
 });

@@ -1,49 +1,61 @@
-import { useState, useMemo } from 'react';
+import { useState, useMemo, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CloseIcon, ForwardIcon } from '../../../assets/icons';
+import OpenIcon from 'lucide-react-native/icons/chevron-down';
+import { CheckIcon } from '../../../assets/icons';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { Field, fieldBox, type FieldProps } from '../../../components/Field';
 import type { FormFieldProps } from '../../../components/FormText';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
-import { useColors } from '../../../styles/theme';
-import { speakerRows } from './rows';
-import { useConsole } from './useConsole';
+import { Touchable } from '../../../components/Touchable';
+import { spacing } from '../../../styles/spacing';
+import { makeStyles, useColors } from '../../../styles/theme';
 import { useMatches, type Row } from './useMatches';
 
 const SHOWN = 40;
+const SEARCHED_FROM = 8;
 
-interface Options {
+interface SheetProps {
   label: string;
   rows: Row[];
+  value?: string;
+  footer?: ReactNode;
+  onPick(id: string): void;
+  onClose(): void;
 }
 
-function PickerSheet({
+export function PickerSheet({
   label,
   rows,
+  value,
+  footer,
   onPick,
   onClose,
-}: Options & { onPick(id: string): void; onClose(): void }) {
+}: SheetProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const [query, setQuery] = useState('');
   const matches = useMatches(rows, query);
   return (
-    <Sheet title={label} onClose={onClose}>
-      <SearchField
-        label={t('console.search')}
-        value={query}
-        onChangeText={setQuery}
-      />
+    <Sheet title={label} footer={footer} onClose={onClose}>
+      {rows.length >= SEARCHED_FROM && (
+        <SearchField
+          label={t('console.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
       <View>
         {matches.slice(0, SHOWN).map(row => (
           <ListRow
             key={row.id}
             label={row.label}
             detail={row.detail}
+            right={row.id === value && <CheckIcon color={colors.accent} />}
             onPress={() => {
               onClose();
               onPick(row.id);
@@ -51,7 +63,9 @@ function PickerSheet({
           />
         ))}
       </View>
-      {matches.length === 0 && <EmptyState title={t('console.noMatch')} />}
+      {query !== '' && matches.length === 0 && (
+        <EmptyState title={t('console.noMatch')} />
+      )}
       {matches.length > SHOWN && (
         <AppText color="secondary">{t('console.searchForMore')}</AppText>
       )}
@@ -59,103 +73,87 @@ function PickerSheet({
   );
 }
 
-/** One of many rows. With `none`, the empty id is offered under that name. */
+interface Options extends FieldProps {
+  rows: Row[];
+  /** The name under which the empty id is offered. */
+  none?: string;
+  disabled?: boolean;
+}
+
+/** One of many rows. */
 export function Picker({
-  label,
   rows,
   none,
   value,
+  disabled,
   onChange,
-}: Options & { none?: string; value: string; onChange(id: string): void }) {
+  ...field
+}: Options & { value: string; onChange(id: string): void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const colors = useColors();
   const [isOpen, setOpen] = useState(false);
   const offered = useMemo(
     () => (none ? [{ id: '', label: none }, ...rows] : rows),
     [none, rows],
   );
+  const chosen =
+    offered.find(row => row.id === value)?.label ?? t('console.choose');
   return (
-    <>
-      <ListRow
-        label={label}
-        detail={
-          offered.find(row => row.id === value)?.label ?? t('console.choose')
-        }
-        right={<ForwardIcon color={colors.secondary} />}
+    <Field {...field}>
+      <Touchable
+        testID="picker"
+        label={`${field.label}, ${chosen}`}
+        disabled={disabled}
         onPress={() => setOpen(true)}
-      />
+        style={[styles.box, Boolean(field.error) && styles.wrong]}
+      >
+        <AppText color={value ? 'text' : 'secondary'} style={styles.chosen}>
+          {chosen}
+        </AppText>
+        <OpenIcon size={20} color={colors.secondary} />
+      </Touchable>
       {isOpen && (
         <PickerSheet
-          label={label}
+          label={field.label}
           rows={offered}
+          value={value}
           onPick={onChange}
           onClose={() => setOpen(false)}
         />
       )}
-    </>
+    </Field>
   );
 }
 
 export function FormPicker<Values extends FieldValues>({
   control,
   name,
+  onPick,
   ...props
-}: FormFieldProps<Values, Values> & Options & { none?: string }) {
+}: FormFieldProps<Values, Values> & Options & { onPick?(id: string): void }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   return (
-    <View>
-      <Picker {...props} value={field.value} onChange={field.onChange} />
-      {fieldState.error && (
-        <AppText role="alert" size={14} color="danger">
-          {t('validation.required')}
-        </AppText>
-      )}
-    </View>
+    <Picker
+      {...props}
+      value={field.value}
+      error={fieldState.error && t('validation.required')}
+      onChange={id => {
+        onPick?.(id);
+        field.onChange(id);
+      }}
+    />
   );
 }
 
-export function FormPeople<Values extends FieldValues>({
-  control,
-  name,
-  label,
-}: FormFieldProps<Values, Values> & { label: string }) {
-  const { t } = useTranslation();
-  const { programme } = useConsole();
-  const { field } = useController({ control, name });
-  const [rows, setRows] = useState<Row[] | null>(null);
-  const ids: string[] = field.value;
-  const without = (id: string) => ids.filter(each => each !== id);
-  return (
-    <View>
-      <AppText size={14} weight="medium">
-        {label}
-      </AppText>
-      {ids.map(id => {
-        const person = programme.speakerById.get(id)?.name ?? '';
-        return (
-          <ListRow
-            key={id}
-            icon={CloseIcon}
-            label={person}
-            aria-label={t('console.remove', { name: person })}
-            onPress={() => field.onChange(without(id))}
-          />
-        );
-      })}
-      <Button
-        kind="plain"
-        label={t('console.addTo', { list: label })}
-        onPress={() => setRows(speakerRows(programme))}
-      />
-      {rows && (
-        <PickerSheet
-          label={label}
-          rows={rows}
-          onPick={id => field.onChange([...without(id), id])}
-          onClose={() => setRows(null)}
-        />
-      )}
-    </View>
-  );
-}
+const useStyles = makeStyles(colors => ({
+  box: {
+    ...fieldBox(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  wrong: { borderColor: colors.danger },
+  chosen: { flex: 1 },
+}));

@@ -6,6 +6,7 @@ import {
   type GestureResponderEvent,
   View,
   StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
 import type { FloorLevel, Pin } from '@congress/core/programme/model';
 import { Banner } from '../../../components/Banner';
@@ -17,7 +18,7 @@ import { useConsole } from './useConsole';
 
 type Point = Pick<Pin, 'x' | 'y'>;
 
-const DOT = 16;
+const DOT = 14;
 const withinPlan = (share: number) => Math.min(1, Math.max(0, share));
 const placed = ({ x, y }: Point) =>
   ({ left: `${x * 100}%`, top: `${y * 100}%` }) as const;
@@ -35,6 +36,8 @@ export function PinPlacer({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const aspectRatio = level.width / level.height;
+  const tallest = useWindowDimensions().height * 0.75;
   const plan = useRef<View>(null);
   const file = useFile(
     congressFile(useConsole().params.congressId, level.fileId),
@@ -54,6 +57,7 @@ export function PinPlacer({
       <Loading />
     ) : (
       <Banner
+        inset
         tone="danger"
         message={t('errors.unreachable')}
         action={{ label: t('common.retry'), onPress: file.retry }}
@@ -67,7 +71,7 @@ export function PinPlacer({
       testID="plan"
       aria-label={t('console.tapPlan')}
       onPress={place}
-      style={{ aspectRatio: level.width / level.height }}
+      style={[styles.plan, { aspectRatio, maxWidth: tallest * aspectRatio }]}
     >
       <Image source={{ uri: file.uri }} style={StyleSheet.absoluteFill} />
       {others.map(pin => (
@@ -79,6 +83,7 @@ export function PinPlacer({
 }
 
 const useStyles = makeStyles(colors => ({
+  plan: { width: '100%', alignSelf: 'center' },
   dot: {
     position: 'absolute',
     width: DOT,
@@ -87,7 +92,7 @@ const useStyles = makeStyles(colors => ({
     borderRadius: DOT,
     borderWidth: 2,
     borderColor: colors.paper,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.secondary,
   },
-  own: { backgroundColor: colors.danger, transform: [{ scale: 1.4 }] },
+  own: { backgroundColor: colors.primary, transform: [{ scale: 1.8 }] },
 }));

@@ -1,18 +1,19 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loading } from '../../../components/Loading';
 import { Screen } from '../../../components/Screen';
 import { SyncBanner } from '../../../components/SyncBanner';
+import { onDemand } from '../../../routes/onDemand';
 import { selectCongress } from '../../../shared/redux/congresses';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectProgramme } from '../../../shared/redux/programme';
 
-/** A lazy screen that shows only while the user organizes the open congress and has its programme. */
+/** A screen that shows only while the user organizes the open congress and has its programme. */
 export function forOrganizers<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ) {
-  const Inner: ComponentType<Props> = lazy(load);
+  const Inner = onDemand(load);
   return function Guarded(props: Props) {
     const { t } = useTranslation();
     const ticket = useAppSelector(selectCongress)?.ticket;
