@@ -18,6 +18,33 @@ interface Props {
   testID?: string;
 }
 
+const DayChip = memo(function OneDay({
+  day,
+  isToday,
+  clashes,
+  onSelect,
+  ...props
+}: Pick<Props, 'onSelect' | 'testID'> & {
+  day: Day;
+  isToday: boolean;
+  clashes?: boolean;
+  selected: boolean;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const label = isToday ? t('programme.today') : format.day(day);
+  return (
+    <Chip
+      {...props}
+      role="radio"
+      label={label}
+      aria-label={clashes ? `${label}, ${t('entry.clash')}` : label}
+      icon={clashes ? WarningIcon : undefined}
+      onPress={() => onSelect(day)}
+    />
+  );
+});
+
 /** One chip a day. The row opens with the selected day in view. */
 export const DayChips = memo(function Days({
   days,
@@ -29,7 +56,6 @@ export const DayChips = memo(function Days({
   testID = 'day-chip',
 }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
   const row = useRef<ScrollView>(null);
   // Chips are about equally wide, so none needs measuring.
   function reveal(rowWidth: number) {
@@ -49,22 +75,17 @@ export const DayChips = memo(function Days({
           onPress={onSelectAll}
         />
       )}
-      {days.map(day => {
-        const label = day === today ? t('programme.today') : format.day(day);
-        const clashes = clashing?.has(day);
-        return (
-          <Chip
-            key={day}
-            testID={testID}
-            role="radio"
-            label={label}
-            aria-label={clashes ? `${label}, ${t('entry.clash')}` : label}
-            icon={clashes ? WarningIcon : undefined}
-            selected={day === selected}
-            onPress={() => onSelect(day)}
-          />
-        );
-      })}
+      {days.map(day => (
+        <DayChip
+          key={day}
+          testID={testID}
+          day={day}
+          isToday={day === today}
+          clashes={clashing?.has(day)}
+          selected={day === selected}
+          onSelect={onSelect}
+        />
+      ))}
     </ChipRow>
   );
 });

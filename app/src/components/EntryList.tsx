@@ -3,7 +3,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ComponentProps } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+} from 'react';
 import { Platform, View } from 'react-native';
 import type { Speaker } from '@congress/core/programme/model';
 import { useSettled } from '../shared/utils/useSettled';
@@ -50,7 +56,6 @@ const FIRST_BATCH = { initialDrawBatchSize: 8 };
 // A browser would also take the list's return to its top for a drag.
 const ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
 const renderItem = ({ item }: { item: ListItem }) => <Item item={item} />;
-const keyOf = (item: ListItem) => item.key;
 const kindOf = (item: ListItem) => item.kind;
 
 type Props = Partial<FlashListProps<ListItem>> & {
@@ -61,11 +66,22 @@ type Props = Partial<FlashListProps<ListItem>> & {
 };
 
 /** A virtualised list of sessions, talks and people under headings. */
-export function EntryList({ items, stickyHeadings, topOn, ...props }: Props) {
+export function EntryList({
+  items,
+  stickyHeadings,
+  topOn = '',
+  ...props
+}: Props) {
   const list = useRef<FlashListRef<ListItem>>(null);
+  const [start, setStart] = useState({ topOn, mount: 0, isScrolled: false });
+  if (start.topOn !== topOn) {
+    // Refilling rows is quickest, but a scrolled list would first fill those at its old place.
+    const isAnew = start.isScrolled && !props.ListHeaderComponent;
+    setStart({ topOn, mount: start.mount + Number(isAnew), isScrolled: false });
+  }
   useEffect(() => {
-    if (topOn !== undefined) {
-      list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset()) {
+      list.current.scrollToOffset({ offset: 0, animated: false });
     }
   }, [topOn]);
   const isSettled = useSettled(topOn);
@@ -79,17 +95,24 @@ export function EntryList({ items, stickyHeadings, topOn, ...props }: Props) {
   return (
     <FlashList
       ref={list}
-      maintainVisibleContentPosition={{ disabled: topOn !== undefined }}
+      key={start.mount}
+      onScroll={({ nativeEvent }) => {
+        const isScrolled = nativeEvent.contentOffset.y > 0;
+        if (isScrolled !== start.isScrolled) {
+          setStart({ ...start, isScrolled });
+        }
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={ON_DRAG}
       stickyHeaderIndices={sticky}
-      drawDistance={isSettled ? DRAW_DISTANCE : 0}
-      maxItemsInRecyclePool={2}
+      drawDistance={isSettled || start.isScrolled ? DRAW_DISTANCE : 0}
+      maxItemsInRecyclePool={1}
       overrideProps={FIRST_BATCH}
       {...props}
       data={items}
       renderItem={renderItem}
-      keyExtractor={keyOf}
+      // FlashList holds its first visible key in place, which is right only within one content.
+      keyExtractor={item => topOn + item.key}
       getItemType={kindOf}
     />
   );

@@ -1,4 +1,4 @@
-import { HOUR, programmeDayOf } from '../time/zone';
+import { programmeDayOf } from '../time/zone';
 import type { Instant, Session } from './model';
 import type { Programme, Span } from './programme';
 
@@ -19,8 +19,8 @@ export function openingDayOf(programme: Programme, now: Instant) {
   return programme.days.find(day => day >= today) ?? programme.days[0] ?? null;
 }
 
-/** The first session on now or still to come. One that began hours ago, like an exhibition, doesn't hold the list back. */
-export const sessionToOpenAt = (sessions: readonly Session[], now: Instant) =>
-  sessions.find(
-    session => session.endsAt > now && session.startsAt > now - 2 * HOUR,
-  ) ?? sessions[sessions.length - 1];
+/** What is on now or still to come; once the day is over, all of it. */
+export function sessionsFrom(sessions: readonly Session[], now: Instant) {
+  const left = sessions.filter(session => phaseOf(session, now) !== 'past');
+  return left.length > 0 ? left : sessions;
+}

@@ -15,7 +15,9 @@ import { Findings } from './Findings';
 import { useFinding } from './useFinding';
 import { ZoneHint } from './ZoneHint';
 
+// A change of day or filter has no time to spare for redrawing these.
 const Tool = memo(IconButton);
+const Field = memo(SearchField);
 
 /** The search field, days and filters, above what they select. */
 export function Finder({ programme }: { programme: Programme }) {
@@ -40,7 +42,7 @@ export function Finder({ programme }: { programme: Programme }) {
   return (
     <View style={styles.fill}>
       <View style={styles.tools}>
-        <SearchField
+        <Field
           testID="programme-search"
           label={t('programme.search')}
           value={finding.query}

@@ -33,7 +33,7 @@ export const Findings = memo(function Body({
   onFilter,
 }: Props) {
   const { t } = useTranslation();
-  const { programme, day, filters, query, sessions, results } = found;
+  const { programme, day, visit, filters, query, sessions, results } = found;
   if (query && !results) {
     return <Loading />;
   }
@@ -54,7 +54,7 @@ export const Findings = memo(function Body({
     );
   }
   // Another day or filter starts a list afresh; a star or a sync leaves it where it is.
-  const key = day + JSON.stringify(filters);
+  const view = JSON.stringify([visit, day, filters]);
   if (results) {
     return (
       <>
@@ -63,13 +63,15 @@ export const Findings = memo(function Body({
             {caveat}
           </AppText>
         )}
-        <ResultList key={key} results={results} query={query} />
+        <ResultList view={view} results={results} query={query} />
       </>
     );
   }
-  const DayView = asGrid ? DayGrid : DayList;
-  return (
-    <DayView key={key} programme={programme} sessions={sessions} now={now} />
+  const shown = { programme, sessions, now };
+  return asGrid ? (
+    <DayGrid key={view} {...shown} />
+  ) : (
+    <DayList view={view} {...shown} />
   );
 });
 

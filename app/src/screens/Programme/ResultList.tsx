@@ -16,9 +16,12 @@ const SHOWN_OF_LAST = 40;
 export function ResultList({
   results,
   query,
+  view,
 }: {
   results: SearchResults;
   query: string;
+  /** The list starts afresh when this text or the query changes. */
+  view: string;
 }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState({ query, groups: [] as Group[] });
@@ -64,7 +67,7 @@ export function ResultList({
   return (
     <EntryList
       items={items}
-      topOn={query}
+      topOn={view + query}
       onEndReached={openLast}
       onEndReachedThreshold={1}
     />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useReducer, useState } from 'react';
 import {
   acceptsFor,
   activeFilterCount,
@@ -28,8 +28,13 @@ export function useFinding(programme: Programme) {
   const query = typed.trim();
   const latestIndex = useSearchIndex(programme);
   const index = query ? latestIndex : null;
-  const [chosenDay, setChosenDay] = useState(() =>
-    openingDayOf(programme, now),
+  // Each tap on a day is a new visit, so that another tap on Today returns to now.
+  const [{ chosenDay, visit }, chooseDay] = useReducer(
+    (was: { visit: number }, next: Day | null) => ({
+      chosenDay: next,
+      visit: was.visit + 1,
+    }),
+    { chosenDay: openingDayOf(programme, now), visit: 0 },
   );
   const [searchDay, setSearchDay] = useState<Day | null>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -74,13 +79,14 @@ export function useFinding(programme: Programme) {
     return {
       programme,
       day,
+      visit,
       filters,
       query,
       lacksAbstracts: index && !coversAbstracts(index),
       sessions: ofDay.filter(session => accepts(session, null)),
       results: find(activeFilterCount(filters) > 0 ? accepts : undefined),
     };
-  }, [programme, day, filters, query, index, ofDay, find, context]);
+  }, [programme, day, visit, filters, query, index, ofDay, find, context]);
 
   const unfiltered = useCallback(() => {
     const results = find();
@@ -89,18 +95,20 @@ export function useFinding(programme: Programme) {
       : ofDay.map(session => ({ session, talk: null }));
   }, [find, ofDay]);
 
+  const setQuery = useCallback((text: string) => {
+    setTyped(text);
+    if (text === '') {
+      setSearchDay(null);
+    }
+  }, []);
+
   return {
     now,
     found,
     unfiltered,
-    setDay: query ? setSearchDay : setChosenDay,
+    setDay: query ? setSearchDay : chooseDay,
     query: typed,
-    setQuery(text: string) {
-      setTyped(text);
-      if (text === '') {
-        setSearchDay(null);
-      }
-    },
+    setQuery,
     isSearching: query !== '',
     filters,
     setFilters,
