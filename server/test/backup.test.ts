@@ -20,7 +20,7 @@ import { saveUpload, uploadPath } from '../src/files/uploads';
 import { startServer } from '../src/http/server';
 import { readSettings } from '../src/settings';
 import { issueTickets } from '../src/tickets/tickets';
-import { runCli } from './support/cli';
+import { bundledCommand, runCli } from './support/cli';
 import { everyRow } from './support/everyRow';
 import { scratchDatabase, scratchFolder } from './support/scratch';
 import { seedCongress } from './support/seedCongress';
@@ -30,6 +30,7 @@ import {
   type TestUser,
 } from './support/testServer';
 
+const command = await bundledCommand();
 const IMAGE = PNG.sync.write(new PNG({ width: 4, height: 4 }));
 const archive = join(scratchFolder(), 'congress.tar.gz');
 let server: TestServer;
@@ -58,7 +59,7 @@ before(async () => {
   }));
   const { code, stderr } = await runCli(
     ['backup', archive, '--data', server.context.settings.dataDir],
-    { env: server.env },
+    { env: server.env, command },
   );
   assert.equal(code, 0, stderr);
 });
@@ -88,7 +89,7 @@ test('a backup taken while serving restores every row, upload and sign-in', asyn
   const folder = join(scratchFolder(), 'restored');
   const { code, stderr } = await runCli(
     ['restore', archive, '--data', folder],
-    database,
+    { ...database, command },
   );
   assert.equal(code, 0, stderr);
 

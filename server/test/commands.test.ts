@@ -96,6 +96,12 @@ test('a mistyped data folder is refused, not created', async () => {
   assert.equal(existsSync(folder), false);
 });
 
+test('a damaged database is named as the cause', async () => {
+  const folder = scratchFolder();
+  writeFileSync(join(folder, SQLITE_FILE), 'Not what it should be. '.repeat(9));
+  assertRefused(await runCli(['serve', '--data', folder]), /not a database/);
+});
+
 test('serve prints an address where passkeys work, names a port in use, and stops cleanly on Ctrl+C', async t => {
   const database = await scratchDatabase();
   t.after(database.drop);

@@ -22,9 +22,18 @@ const COMMANDS = [
   openApiCommand,
 ];
 
-/** The system's own errors, such as a full disk, already name their cause and path. */
-const namesItsCause = (error: unknown): error is Error =>
-  error instanceof Refusal || (error instanceof Error && 'syscall' in error);
+/** A refusal, and what the system or SQLite says of a full disk or a damaged file, need no stack. */
+function describeFailure(error: unknown) {
+  if (
+    error instanceof Refusal ||
+    (error instanceof Error && 'syscall' in error)
+  ) {
+    return error.message;
+  }
+  return error instanceof Error && error.name === 'SqliteError'
+    ? `The database failed: ${error.message}.`
+    : error;
+}
 
 const program = new Command('conference-congress')
   .description('Runs the server of the Conference Congress app.')
@@ -41,6 +50,6 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(namesItsCause(error) ? error.message : error);
+  console.error(describeFailure(error));
   process.exitCode = 1;
 }

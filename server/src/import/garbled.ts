@@ -3,8 +3,8 @@ import iconv from 'iconv-lite';
 import { Refusal } from '../refusal';
 import { encodingOf } from './decode';
 
-/** UTF-8's é, ü or ’ as Windows-1252 shows them, or the mark for a byte that couldn't be read. */
-const GARBLED = /Ã[¡-¼]|â€|^ï»¿|\ufffd/;
+/** How Windows-1252 shows UTF-8's é, ü and ’, an old Mac's or DOS's accents, and a byte that it lacks. */
+const GARBLED = /Ã[¡-¼]|â€|^ï»¿|[a-z][ŽŸŠ‚]|\ufffd/;
 
 /** A file that is valid Unicode says what its author saw, such marks included. */
 export const mayBeGarbled = (bytes: Buffer, encoding: string) =>
@@ -14,7 +14,7 @@ export function refuseGarbled(text: string, row: number) {
   if (GARBLED.test(text)) {
     throw new Refusal(
       'import_encoding',
-      `The file is cut short or mixes text encodings, so row ${row} would be garbled. Save it again as UTF-8.`,
+      `The file is cut short, or its text encoding is mixed or unusual, so row ${row} would be garbled. Save it again as UTF-8.`,
       { row },
     );
   }

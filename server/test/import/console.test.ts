@@ -8,7 +8,7 @@ import {
   progressSaver,
   readState,
 } from '../../src/import/uploadedFiles';
-import { runCli } from '../support/cli';
+import { bundledCommand, runCli } from '../support/cli';
 import { eventually } from '../support/client';
 import { csv, HEADER, ROWS } from './samples';
 import { importBench, saved } from './support';
@@ -116,8 +116,12 @@ test('a reader that runs out of memory is a refusal', async () => {
 });
 
 test('the commands import and export beside a running server, and exit non-zero on a refusal', async () => {
+  const command = await bundledCommand();
   const cli = (...args: string[]) =>
-    runCli([...args, '--data', context.settings.dataDir], { env: server.env });
+    runCli([...args, '--data', context.settings.dataDir], {
+      env: server.env,
+      command,
+    });
   const [imported, missing] = await Promise.all([
     cli(
       'import',

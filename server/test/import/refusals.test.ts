@@ -3,6 +3,7 @@ import { truncateSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import { LIMITS } from '@congress/core/limits';
 import { importFile } from '../../src/import/importFile';
 import { Refusal } from '../../src/refusal';
@@ -98,6 +99,8 @@ const REFUSED: [
         Buffer.from(`Café ${ICS.slice(ICS.indexOf('One'))}`, 'latin1'),
       ]),
   ],
+  ["an old Mac's CSV", 'import_encoding', () => iconv.encode(CSV, 'macroman')],
+  ['a DOS CSV', 'import_encoding', () => iconv.encode(CSV, 'cp850')],
   ['a cut XLSX', 'import_damaged', () => XLSX.subarray(0, XLSX.length / 2)],
   ['a cut XML', 'import_damaged', () => XML.slice(0, -30)],
   ['a cut JSON', 'import_damaged', () => JSON_SCHEDULE.slice(0, -30)],

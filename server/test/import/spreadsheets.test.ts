@@ -72,6 +72,12 @@ const SAVED_AS: Record<string, string | Uint8Array | Promise<Uint8Array>> = {
     ROWS[1]!.with(0, 'SEPSIS – today.'),
     ROWS[2]!,
   ]),
+  'failed look-ups in place of empty cells': csv([
+    HEADER,
+    ROWS[0]!,
+    ROWS[1]!.with(8, '#REF!'),
+    ROWS[2]!.with(5, '#NV'),
+  ]),
   'decomposed accents': PLAIN.normalize('NFD'),
   'title rows and empty rows': `sep=;\nHeart Days, Vienna, draft 3\n\n${csv([HEADER, ROWS[0]!, ['', ''], ROWS[1]!, HEADER, ROWS[2]!], ';')};;;\n`,
   'columns in reverse and in capitals': csv(
@@ -139,6 +145,8 @@ const TIMES: [header: string, cells: string, options?: ImportOptions][] = [
   ['Date|Time', '2025-04-13 00:00:00|de 9h30 à 14h00'],
   ['When', '13 April 2025, 09:30-14:00'],
   ['Date|Start|Duration', '2025-04-13|09:30|270'],
+  ['Date|Start|Duration', '2025-04-13|09:30|270.0'],
+  ['Date|Start|Duration', '2025-04-13|09:30|2,7E+02'],
   ['Date|Start|Duration', '2025-04-13|09:30|4:30'],
   ['Date|Start|Duration', '2025-04-13|09:30|4h 30min'],
   ['Date|Start|Duration', '2025-04-13|09:30|PT4H30M'],

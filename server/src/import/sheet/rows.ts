@@ -36,6 +36,10 @@ const TIMES = ['start', 'end', 'endDate', 'duration'] as const;
 /** Spreadsheets run a cell that starts with one of these. An apostrophe before it keeps it text. */
 export const FORMULA = /^'*[\s]*[=+\-@＝＋－＠]/;
 
+/** What a formula shows when its look-up fails, in our four languages. It is no room and no speaker. */
+const FAILED_FORMULA =
+  /^#(?:N\/[AD]|NV|¡?(?:REF|BEZUG|VALUE|VALEUR|WERT|VALOR)!|¿?(?:NAME|NOM|NOMBRE)\?)$/;
+
 export const placeOf = (sheet: string | undefined, row: number): Place => ({
   where: sheet ? `sheet "${sheet}", row ${row}` : `row ${row}`,
   sheet,
@@ -46,7 +50,7 @@ export function cellsOf(row: Row, columns: ImportColumns) {
   const cells: Cells = {};
   columns.forEach(({ field }, index) => {
     if (field) {
-      const raw = row.cells[index] ?? '';
+      const raw = (row.cells[index] ?? '').replace(FAILED_FORMULA, '');
       const plain =
         raw.startsWith("'") && FORMULA.test(raw) ? raw.slice(1) : raw;
       const text =

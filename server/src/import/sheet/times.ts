@@ -176,6 +176,10 @@ export function readDuration(cell: string, inHours = false) {
   if (/^0\.(0\d+|\d{3,})$/.test(text)) {
     return toMinutes(Number(text));
   }
+  // Whole minutes from a column of decimals: 45.0 or 4.5E+01.
+  if (/^\d+(\.0+|(\.\d+)?e\+?\d\d?)$/.test(text)) {
+    return Math.round(Number(text)) * MINUTE;
+  }
   if (/^pt?\d/.test(text)) {
     const iso = Duration.fromISO(text.toUpperCase());
     return iso.isValid ? iso.toMillis() : null;
