@@ -62,6 +62,32 @@ test('a reply holds only the fields that the contract declares', async () => {
   ]);
 });
 
+test('a call may declare JSON and send none, unless its route needs a body', async () => {
+  const statusOf = async (method: string, path: string, body?: string) => {
+    const headers = {
+      authorization: `Bearer ${ada.accessToken}`,
+      'content-type': 'application/json',
+    };
+    return (await fetch(server.url + path, { method, headers, body })).status;
+  };
+  assert.equal(await statusOf('DELETE', '/me/photo'), 200);
+  assert.equal(await statusOf('PATCH', '/me'), 400);
+  assert.equal(await statusOf('PATCH', '/me', '{'), 400);
+  assert.equal(await statusOf('POST', '/conversations', '"text"'), 400);
+});
+
+test('only someone with a single congress may leave its id out', async () => {
+  const { people } = await ada.call('searchPeople', { query: { q: 'bob' } });
+  assert.equal(people[0]?.id, bob.id);
+  await ada.call('openConversation', { body: { personId: bob.id } });
+
+  await server.ticket((await seedCongress(context)).congressId, bob.email);
+  await assert.rejects(bob.call('searchPeople', { query: { q: 'ada' } }), {
+    code: 'invalid',
+    message: /congressId/,
+  });
+});
+
 test('a file that says it is too large is refused before any of it is sent', async () => {
   const upload = startUpload({ 'content-length': LIMITS.imageBytes + 1 });
   upload.flushHeaders();

@@ -7,6 +7,7 @@ import { MINUTE } from '@congress/core/time/zone';
 import { postAnnouncement } from '../src/announcements/announcements';
 import { times } from '../src/demo/random';
 import { MOST_SOCKETS_A_USER } from '../src/socket/hub';
+import { inWaves } from '../src/socket/waves';
 import { revokeTicket } from '../src/tickets/tickets';
 import { apiClient, eventually } from './support/client';
 import { seedCongress } from './support/seedCongress';
@@ -53,6 +54,24 @@ test('announcements reach hundreds of sockets, each once and in order', async ()
     assert.deepEqual(titlesOn(each), ['First', 'Second']),
   );
   await close(...sockets);
+});
+
+test('news goes out in waves, and those who waited get only the latest', async () => {
+  const told: string[] = [];
+  let running;
+  const tell = inWaves<string>(
+    { size: 2, pauseMs: 1 },
+    {
+      inBackground: (_what, work) =>
+        (running = work(new AbortController().signal)),
+    },
+  );
+  tell(['a', 'b', 'c'], 'congress', name => told.push(`${name}1`));
+  assert.deepEqual(told, ['a1', 'b1']);
+  tell(['a', 'b', 'c'], 'congress', name => told.push(`${name}2`));
+  tell(['c'], 'another', name => told.push(`${name}!`));
+  await running;
+  assert.deepEqual(told, ['a1', 'b1', 'c2', 'c!', 'a2', 'b2']);
 });
 
 test('a revoked ticket misses what is announced in the very same moment', async () => {

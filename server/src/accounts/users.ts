@@ -4,6 +4,7 @@ import type { Profile, profileFields } from '@congress/core/contract/accounts';
 import { nameKey } from '@congress/core/text/fold';
 import type { Context, Transaction } from '../context';
 import { flag } from '../database/columns';
+import { prepared } from '../database/prepared';
 import { found } from '../refusal';
 import { claimTickets, lockClaims } from '../tickets/claims';
 
@@ -48,18 +49,15 @@ export async function accountFor(transaction: Transaction, email: string) {
   return id;
 }
 
+const usersWithId = prepared((db, id: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', id),
+);
+
 export async function readProfile(
   { db, settings }: Context,
   userId: string,
 ): Promise<Profile> {
-  const user = found(
-    await db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      .executeTakeFirst(),
-    'account',
-  );
+  const user = found((await usersWithId(db, userId))[0], 'account');
   return {
     ...user,
     visible: user.visible === 1,

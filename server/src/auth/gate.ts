@@ -16,6 +16,11 @@ const unauthorized = () =>
     'Sign in first: the access token is missing, wrong or expired.',
   );
 
+export const openCongressIds = (memberships: Membership[]) =>
+  memberships
+    .filter(each => each.status !== 'revoked')
+    .map(each => each.congressId);
+
 /** No row means no account. */
 const ticketsOfAccount = prepared((db, userId: string) =>
   db

@@ -1,9 +1,10 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { inChunks } from '@congress/core/collections';
 import type { PartInfo } from '@congress/core/programme/parts';
 import { lockCongress } from '../congresses/congresses';
 import type { Context, Transaction } from '../context';
-import { insertAll } from '../database/insertAll';
+import { ROWS_A_STATEMENT } from '../database/insertAll';
 import { buildParts, buildVenuePart, type BuiltPart } from './buildParts';
 
 /** The ids of what an edit changed, attachments and texts included. The venue is always rebuilt. */
@@ -15,44 +16,48 @@ export interface Touched {
 
 const compress = promisify(gzip);
 
+/** Stores the parts that are new, and starts the last day of those that they replace. */
 async function storeParts(
   { db, now }: Transaction,
   congressId: string,
+  before: PartInfo[],
   parts: BuiltPart[],
 ) {
-  const stored = await db
-    .selectFrom('parts')
-    .select('hash')
-    .where('congressId', '=', congressId)
-    .execute();
-  const missing = new Map(
-    parts.flatMap(({ hash, bytes }) => (bytes ? [[hash, bytes] as const] : [])),
-  );
-  stored.forEach(({ hash }) => missing.delete(hash));
+  const fresh = new Map(parts.map(({ hash, bytes }) => [hash, bytes]));
+  const replaced = before.filter(({ hash }) => !fresh.has(hash));
+  before.forEach(({ hash }) => fresh.delete(hash));
   const rows = await Promise.all(
-    [...missing].map(async ([hash, bytes]) => ({
+    [...fresh].map(async ([hash, bytes]) => ({
       congressId,
       hash,
-      gzipped: await compress(bytes),
+      gzipped: await compress(bytes!),
       replacedAt: null,
     })),
   );
-  await insertAll(db, 'parts', rows);
-
-  const current = parts.map(part => part.hash);
-  const ofCongress = db
-    .updateTable('parts')
-    .where('congressId', '=', congressId);
-  await ofCongress
-    .set({ replacedAt: now })
-    .where('replacedAt', 'is', null)
-    .where('hash', 'not in', current)
-    .execute();
-  await ofCongress
-    .set({ replacedAt: null })
-    .where('replacedAt', 'is not', null)
-    .where('hash', 'in', current)
-    .execute();
+  for (const chunk of inChunks(rows, ROWS_A_STATEMENT)) {
+    // An edit that is undone brings a replaced part back.
+    await db
+      .insertInto('parts')
+      .values(chunk)
+      .onConflict(conflict =>
+        conflict
+          .columns(['congressId', 'hash'])
+          .doUpdateSet({ replacedAt: null }),
+      )
+      .execute();
+  }
+  for (const chunk of inChunks(replaced, ROWS_A_STATEMENT)) {
+    await db
+      .updateTable('parts')
+      .set({ replacedAt: now })
+      .where('congressId', '=', congressId)
+      .where(
+        'hash',
+        'in',
+        chunk.map(part => part.hash),
+      )
+      .execute();
+  }
 }
 
 /** Brings the bundle up to date with the tables, and answers its version. That rises only if a part differs. */
@@ -89,7 +94,7 @@ export async function publishProgramme(
     return congress.programmeVersion;
   }
   const version = congress.programmeVersion + 1;
-  await storeParts(transaction, congressId, parts);
+  await storeParts(transaction, congressId, before, parts);
   await db
     .updateTable('congresses')
     .set({ manifest, programmeVersion: version })

@@ -11,7 +11,7 @@ import { zoneOf } from '../congresses/zone';
 import type { Db } from '../database/connection';
 
 export type IdRange = ReturnType<typeof bucketRange>;
-const EVERY_ID = bucketRange(0, 1);
+export const EVERY_ID = bucketRange(0, 1);
 
 const rowsOf = (
   db: Db,

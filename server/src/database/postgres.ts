@@ -2,11 +2,22 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { Refusal } from '../refusal';
 import type { Connection, Tables } from './connection';
+import { statementNameOf } from './prepared';
 
 const CHANNEL = 'congress_events';
 
 // Our big integers are instants and counts, all far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Sends the `prepared` queries by name, so that each connection plans them once. Kysely names none. */
+function kyselyOn(pool: pg.Pool) {
+  pool.on('connect', client => {
+    const query = client.query.bind(client);
+    client.query = ((text: string, values: unknown[]) =>
+      query({ name: statementNameOf(text), text, values })) as typeof query;
+  });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
 
 export async function connectPostgres(
   connectionString: string,
@@ -26,7 +37,8 @@ export async function connectPostgres(
       .on('error', () => {})
       .on('connect', client => client.on('error', () => {}));
   }
-  await pools[0].query('select 1').catch((error: NodeJS.ErrnoException) => {
+  const reader = kyselyOn(pools[0]);
+  await sql`select 1`.execute(reader).catch((error: NodeJS.ErrnoException) => {
     throw new Refusal(
       'invalid',
       `The database in DATABASE_URL can't be opened: ${error.message || error.code}.`,
@@ -51,12 +63,8 @@ export async function connectPostgres(
 
   return {
     engine: 'postgres',
-    reader: new Kysely<Tables>({
-      dialect: new PostgresDialect({ pool: pools[0] }),
-    }),
-    writer: new Kysely<Tables>({
-      dialect: new PostgresDialect({ pool: pools[1] }),
-    }),
+    reader,
+    writer: kyselyOn(pools[1]),
     async announce(transaction) {
       await sql.raw(`notify ${CHANNEL}`).execute(transaction);
     },

@@ -1,4 +1,6 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
+import { inChunks } from '@congress/core/collections';
 import {
   calendarDayOf,
   clockTime,
@@ -52,6 +54,19 @@ const HEADERS = [
   'Talk id',
 ];
 
+const SESSIONS_AT_A_TIME = 10;
+
+const written = (rows: unknown[][], bom = false) =>
+  Buffer.from(
+    stringify(rows, {
+      bom,
+      record_delimiter: 'windows',
+      // Where a spreadsheet expects another separator, an unquoted one would start a new cell.
+      quoted_match: /[;\t\r\n]/,
+      cast: { string: cell => (FORMULA.test(cell) ? `'${cell}` : cell) },
+    }),
+  );
+
 const blanks = (headers: string[]) => headers.map(() => null);
 
 const peopleCells = (people: SpeakerRow[]) => [
@@ -62,11 +77,11 @@ const peopleCells = (people: SpeakerRow[]) => [
 ];
 
 /** A row for each talk. A session's own speakers and abstract are on a row with no talk. */
-export function asCsv({ congress, sessions }: Exported, habits: Habits) {
+export async function asCsv({ congress, sessions }: Exported, habits: Habits) {
   const zone = zoneOf(congress);
   const types = typeChoices(habits.types);
 
-  const rows = sessions.flatMap(session => {
+  function rowsOf(session: Exported['sessions'][number]) {
     const date = calendarDayOf(session.startsAt, zone);
     /** The clock's time where that is enough, else the whole instant. */
     function time(instant: number) {
@@ -129,13 +144,12 @@ export function asCsv({ congress, sessions }: Exported, habits: Habits) {
         talk.id,
       ]),
     ];
-  });
+  }
 
-  return stringify([HEADERS, ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    // Where a spreadsheet expects another separator, an unquoted one would start a new cell.
-    quoted_match: /[;\t\r\n]/,
-    cast: { string: cell => (FORMULA.test(cell) ? `'${cell}` : cell) },
-  });
+  const pieces = [written([HEADERS], true)];
+  for (const chunk of inChunks(sessions, SESSIONS_AT_A_TIME)) {
+    pieces.push(written(chunk.flatMap(rowsOf)));
+    await letOthersRun();
+  }
+  return Buffer.concat(pieces);
 }

@@ -1,16 +1,52 @@
 import { byId, compareText, groupBy } from '@congress/core/collections';
 import { talkSpan } from '@congress/core/programme/programme';
 import { toIso } from '@congress/core/time/zone';
+import { readInSlices } from '../bundle/readInSlices';
 import type { Db } from '../database/connection';
 import { findCongress } from '../import/importFile';
 import { idList, readRows } from '../import/plan/stored';
+import { Refusal } from '../refusal';
 
 export type Exported = Awaited<ReturnType<typeof readForExport>>;
 
+const MOST_TRIES = 5;
+
+const versionOf = async (db: Db, congressId: string) =>
+  (
+    await db
+      .selectFrom('congresses')
+      .select('programmeVersion')
+      .where('id', '=', congressId)
+      .executeTakeFirst()
+  )?.programmeVersion;
+
+/** Reading takes many statements, so it starts again if an edit or an import lands between them. */
+async function readOneVersion(db: Db, congressId: string) {
+  for (let tries = 0; tries < MOST_TRIES; tries++) {
+    const version = await versionOf(db, congressId);
+    const congress = await findCongress(db, congressId);
+    const slices = await readInSlices(async range => [
+      await readRows(db, congressId, range),
+    ]);
+    if (version === (await versionOf(db, congressId))) {
+      return {
+        congress,
+        rooms: slices.flatMap(slice => slice.rooms),
+        speakers: slices.flatMap(slice => slice.speakers),
+        sessions: slices.flatMap(slice => slice.sessions),
+        talks: slices.flatMap(slice => slice.talks),
+      };
+    }
+  }
+  throw new Refusal(
+    'edit_conflict',
+    'The programme kept changing while it was read. Try again.',
+  );
+}
+
 /** The programme without its cancelled entries, in order of time. */
 export async function readForExport(db: Db, congressId: string) {
-  const congress = await findCongress(db, congressId);
-  const rows = await readRows(db, congressId);
+  const { congress, ...rows } = await readOneVersion(db, congressId);
   const [rooms, speakers] = [byId(rows.rooms), byId(rows.speakers)];
   const people = (json: string) =>
     idList(json).flatMap(id => speakers.get(id) ?? []);

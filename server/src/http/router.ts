@@ -1,12 +1,13 @@
 import type { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { routes, type Api, type RouteName } from '@congress/core/contract/api';
 import type {
   ParsedInput,
   Route,
   RouteOutput,
 } from '@congress/core/contract/route';
-import type { Gate, Membership } from '../auth/gate';
+import { openCongressIds, type Gate, type Membership } from '../auth/gate';
 import { bearerTokenIn } from '../auth/tokens';
 import { Refusal } from '../refusal';
 
@@ -38,6 +39,13 @@ declare module 'fastify' {
 const congressIdIn = (input: unknown) =>
   (input as { congressId?: string } | undefined)?.congressId;
 
+/** Only what the route declares counts, or a stray `?congressId=` could vouch for another congress. */
+const placeOfCongressId = (route: Route) =>
+  (['query', 'body'] as const).find(place => {
+    const schema = route[place];
+    return schema instanceof z.ZodObject && 'congressId' in schema.shape;
+  });
+
 const schemaOf = ({ params, query, body, response }: Route) => ({
   ...(params && { params }),
   ...(query && { querystring: query }),
@@ -48,15 +56,23 @@ const schemaOf = ({ params, query, body, response }: Route) => ({
 export function createRouter(fastify: FastifyInstance, gate: Gate) {
   const unserved = new Set(Object.keys(routes));
   fastify.decorateRequest('userId', '').decorateRequest('membership', null);
-  // An upload stays a stream, unread until its caller has been admitted.
-  fastify.addContentTypeParser(
-    'application/octet-stream',
-    (_request, stream, done) => done(null, stream),
-  );
+
+  /** Someone with one congress needn't name it in a query or a body. */
+  const assumeCongress =
+    (place: 'query' | 'body') => async (request: FastifyRequest) => {
+      const input = request[place];
+      if (input && typeof input === 'object' && !('congressId' in input)) {
+        const ids = openCongressIds(
+          (await gate.membershipsOf(request.userId)) ?? [],
+        );
+        Object.assign(input, ids.length === 1 && { congressId: ids[0] });
+      }
+    };
 
   const route: AddRoute = (name, handler) => {
     const definition: Route = routes[name];
     const { access } = definition;
+    const place = placeOfCongressId(definition);
     unserved.delete(name);
     const admit = ({ userId }: FastifyRequest, congressId = '') =>
       access === 'member' || access === 'organizer'
@@ -75,14 +91,12 @@ export function createRouter(fastify: FastifyInstance, gate: Gate) {
       url: definition.path,
       schema: schemaOf(definition),
       onRequest: access === 'public' ? [] : guard,
+      preValidation: place ? assumeCongress(place) : [],
       async handler(request, reply) {
         const { params, query, body, userId } = request;
-        // Only what the route declares counts, or a stray `?congressId=` could vouch for another congress.
-        const congressId =
-          congressIdIn(definition.query && query) ??
-          congressIdIn(definition.body && body);
         const membership =
-          request.membership ?? (await admit(request, congressId));
+          request.membership ??
+          (await admit(request, place && congressIdIn(request[place])));
         if (definition.upload && body !== request.raw) {
           throw new Refusal(
             'invalid',

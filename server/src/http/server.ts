@@ -13,6 +13,7 @@ import { createMailer } from '../mail/mailer';
 import { Refusal } from '../refusal';
 import { createHub } from '../socket/hub';
 import { createBackground } from './background';
+import { readBodies } from './bodies';
 import { answerError } from './errors';
 import { FEATURES } from './features';
 import { createRouter } from './router';
@@ -41,6 +42,7 @@ export function createFastify({ settings }: Context) {
 }
 
 export async function addApi(fastify: FastifyInstance, context: Context) {
+  readBodies(fastify);
   checkSchemas(fastify);
   fastify.setErrorHandler(answerError);
   fastify.setNotFoundHandler(() => {

@@ -2,7 +2,7 @@ import type { WebSocket } from 'ws';
 import type { ServerEvent } from '@congress/core/contract/events';
 import { SOCKET_UNAUTHORIZED } from '@congress/core/contract/paths';
 import { SECOND } from '@congress/core/time/zone';
-import type { Gate } from '../auth/gate';
+import { openCongressIds, type Gate } from '../auth/gate';
 import type { Bearer } from '../auth/tokens';
 
 /** The close code for a fault of ours. The app reconnects and resends. */
@@ -53,6 +53,10 @@ export class Client {
     }
   }
 
+  mayBelongTo(congressId: string) {
+    return this.heldBack !== null || this.congressIds.includes(congressId);
+  }
+
   send(frame: Buffer, congressId?: string) {
     this.inTurn(() => {
       const mayKnow = !congressId || this.congressIds.includes(congressId);
@@ -88,9 +92,7 @@ export class Client {
     if (!memberships) {
       this.socket.close(SOCKET_UNAUTHORIZED);
     }
-    this.congressIds = (memberships || [])
-      .filter(each => each.status !== 'revoked')
-      .map(each => each.congressId);
+    this.congressIds = openCongressIds(memberships || []);
     this.heldBack = null;
     heldBack.forEach(send => send());
   }

@@ -1,7 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { WebSocket } from 'ws';
-import type { ClientEvent } from '@congress/core/contract/events';
+import type { ClientEvent, ServerEvent } from '@congress/core/contract/events';
 import { SOCKET_UNAUTHORIZED } from '@congress/core/contract/paths';
+import { SECOND } from '@congress/core/time/zone';
 import type { Gate } from '../auth/gate';
 import type { Context } from '../context';
 import type { Background } from '../http/background';
@@ -13,12 +14,15 @@ import {
   SOCKET_SERVER_ERROR,
 } from './client';
 import { handleFrame, readInOrder, type Handler } from './frames';
+import { inWaves } from './waves';
 
 export type Hub = ReturnType<typeof createHub>;
 
 /** One more takes the place of the oldest. */
 export const MOST_SOCKETS_A_USER = 20;
 const SENDS_A_TURN = 200;
+/** A device syncs when it hears of a new programme. Told all at once, most of a large congress would time out. */
+const SYNC_WAVES = { size: 500, pauseMs: SECOND };
 
 /** This process's open sockets: who gets which event, and who handles theirs. */
 export function createHub(
@@ -30,6 +34,7 @@ export function createHub(
   const byUser = new Map<string, Client[]>();
   const handlers = new Map<string, Handler>();
   const clientsOf = (userId: string) => byUser.get(userId) ?? [];
+  const inSyncWaves = inWaves<Client>(SYNC_WAVES, { inBackground });
   let broadcasts = Promise.resolve();
 
   function add(client: Client) {
@@ -59,25 +64,36 @@ export function createHub(
     }
   }
 
-  context.events.subscribe(({ audience, event }) => {
-    if ('congressId' in audience) {
+  function tellCongress(congressId: string, event: ServerEvent) {
+    const frame = frameOf(event);
+    if (event.type === 'programme.changed') {
+      inSyncWaves(
+        [...clients].filter(client => client.mayBelongTo(congressId)),
+        congressId,
+        client => client.send(frame, congressId),
+      );
+    } else {
       broadcasts = broadcasts.then(() =>
-        inBackground('Sending an event', () =>
-          broadcast(frameOf(event), audience.congressId),
-        ),
+        inBackground('Sending an event', () => broadcast(frame, congressId)),
       );
-      return;
     }
-    for (const client of clientsOf(audience.userId)) {
-      client.send(
-        frameOf(event),
-        'congressId' in event ? event.congressId : undefined,
-      );
+  }
+
+  function tellUser(userId: string, event: ServerEvent) {
+    const congressId = 'congressId' in event ? event.congressId : undefined;
+    for (const client of clientsOf(userId)) {
+      client.send(frameOf(event), congressId);
       if (event.type === 'access.changed') {
         void client.readAccess(gate);
       }
     }
-  });
+  }
+
+  context.events.subscribe(({ audience, event }) =>
+    'userId' in audience
+      ? tellUser(audience.userId, event)
+      : tellCongress(audience.congressId, event),
+  );
 
   async function admit(socket: WebSocket, token: string | undefined) {
     const bearer = await gate.identify(token).catch((error: unknown) => {

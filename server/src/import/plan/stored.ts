@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { EVERY_ID } from '../../bundle/readContent';
 import type { Db, Tables } from '../../database/connection';
 
 export const IMPORTED_TABLES = [
@@ -24,12 +25,14 @@ export const NO_ROWS: Rows = {
   talks: [],
 };
 
-export async function readRows(db: Db, congressId: string) {
+export async function readRows(db: Db, congressId: string, range = EVERY_ID) {
   const read = async <Table extends ImportedTable>(table: Table) =>
     (await db
       .selectFrom(table as ImportedTable)
       .selectAll()
       .where('congressId', '=', congressId)
+      .where('id', '>=', range.from)
+      .where('id', '<', range.before)
       .orderBy('id')
       .execute()) as Rows[Table];
   return {
