@@ -93,8 +93,7 @@ window.inspectPage = ({ strings, namespaces, target }) => {
     const clipping = clippingOf(node);
     if (clipping) {
       report(clipping, node.data);
-    }
-    if (isOurs(node.data)) {
+    } else if (isOurs(node.data)) {
       for (const { 0: word, index } of node.data.matchAll(/\p{L}+/gu)) {
         const lines = rangeOf(node, index, index + word.length);
         if (lines.getClientRects().length > 1) {

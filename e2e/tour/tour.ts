@@ -27,7 +27,7 @@ export const settled = (testId?: string) => `new Promise((resolve, reject) => {
   const observer = new MutationObserver(() => { stillFrames = 0; });
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
   (function look() {
-    if (shows('[role=progressbar]') || !shows('${testId ? `[data-testid=${testId}]` : 'body'}')) stillFrames = 0;
+    if (shows('[role=progressbar]') || !shows('${testId ? `[data-testid=${testId}]` : '[role=heading]'}')) stillFrames = 0;
     if (stillFrames === 1) changedAt = performance.now();
     if (stillFrames++ < 4 && performance.now() < deadline) return requestAnimationFrame(look);
     observer.disconnect();

@@ -10,6 +10,7 @@ export function Badge({ count }: { count: number }) {
       weight="bold"
       color="onDanger"
       center
+      maxFontSizeMultiplier={1.2}
       style={styles.badge}
     >
       {count > 99 ? '99+' : count}

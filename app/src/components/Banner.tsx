@@ -48,6 +48,7 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',
+    alignContent: 'center',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
   },

@@ -40,6 +40,7 @@ export function Header({ title, subtitle, back = true, action }: HeaderProps) {
             size={18}
             weight="bold"
             center
+            maxFontSizeMultiplier={1.5}
             numberOfLines={subtitle ? 1 : 2}
             style={styles.words}
           >

@@ -1,8 +1,11 @@
 import { useState, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { fonts, textScale } from '../styles/fonts';
 import { makeStyles, useColors } from '../styles/theme';
 import { Field, fieldBox, type FieldProps } from './Field';
+
+/** On a phone a field grows with its text unasked. */
+const GROWING: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
 export interface TextFieldProps extends TextInputProps, FieldProps {
   ref?: Ref<TextInput>;
@@ -53,7 +56,12 @@ const useStyles = makeStyles(colors => ({
     fontSize: 16 * textScale,
     color: colors.text,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    maxHeight: 360,
+    textAlignVertical: 'top',
+    ...GROWING,
+  },
   focused: {
     borderColor: colors.accent,
     outlineColor: colors.accent,

@@ -24,7 +24,7 @@ import { makeStyles } from '../styles/theme';
 import { IconButton } from './IconButton';
 
 const STEP = 1.6;
-const FOCUS_SCALE = 2.5;
+const FOCUS_SCALE = 1.8;
 const DRAG_STARTS_AT = 6;
 /** Or a browser zooms the whole page. */
 const OWN_GESTURES = { touchAction: 'none' } as ViewStyle;

@@ -1,9 +1,10 @@
+import ImportIcon from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import type { ImportReport } from '@congress/core/contract/imports';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
+import { EmptyState } from '../../components/EmptyState';
 import { Failure } from '../../components/Failure';
 import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
@@ -106,7 +107,11 @@ export default function ImportScreen() {
       {fileName ? (
         <Heading>{fileName}</Heading>
       ) : (
-        <AppText color="secondary">{t('import.hint')}</AppText>
+        <EmptyState
+          icon={ImportIcon}
+          title={t('import.start')}
+          message={t('import.hint')}
+        />
       )}
       <Button
         testID="choose-file"

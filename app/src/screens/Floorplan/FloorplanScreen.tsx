@@ -4,7 +4,9 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import type { Pin } from '@congress/core/programme/model';
 import { wordsOf } from '@congress/core/search/words';
 import { MapIcon } from '../../assets/icons';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -102,12 +104,8 @@ export default function FloorplanScreen({
               />
             ))}
           </ChipRow>
-          {selected ? (
-            <Banner message={`${selected.label} · ${level.name}`} />
-          ) : (
-            Boolean(choice.roomId ?? choice.pinId) && (
-              <Banner message={t('floorplan.noPin')} />
-            )
+          {!selected && Boolean(choice.roomId ?? choice.pinId) && (
+            <Banner message={t('floorplan.noPin')} />
           )}
           <StoredFile key={level.id} fileId={level.fileId}>
             {uri => (
@@ -132,6 +130,11 @@ export default function FloorplanScreen({
               />
             )}
           </StoredFile>
+          {selected && (
+            <Card role="status" style={styles.place}>
+              <AppText weight="medium">{`${selected.label} · ${level.name}`}</AppText>
+            </Card>
+          )}
         </>
       )}
     </Screen>
@@ -140,5 +143,6 @@ export default function FloorplanScreen({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  place: { margin: spacing.sm },
   results: { paddingHorizontal: spacing.lg },
 });

@@ -13,7 +13,10 @@ import { selectProgramme } from '../../shared/redux/programme';
 import { openSettings, QrCamera } from '../../shared/services/scanner';
 import type { CameraFault } from '../../shared/services/scanner/types';
 import { useInForeground } from '../../shared/utils/useInForeground';
+import { radius } from '../../styles/spacing';
 import { makeStyles } from '../../styles/theme';
+
+const FINDER = 240;
 
 export default function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
   const { t } = useTranslation();
@@ -63,6 +66,9 @@ export default function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
       />
       <View style={styles.camera}>
         {isShown && <QrCamera onCode={open} onFault={setFault} />}
+        <View style={styles.overlay}>
+          <View style={[styles.finder, rejected && styles.rejected]} />
+        </View>
       </View>
     </Screen>
   );
@@ -70,4 +76,19 @@ export default function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
 
 const useStyles = makeStyles(colors => ({
   camera: { flex: 1, backgroundColor: colors.ink },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  finder: {
+    width: FINDER,
+    height: FINDER,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.paper,
+  },
+  rejected: { borderColor: colors.danger },
 }));

@@ -13,7 +13,7 @@ import { selectCongress } from '../../shared/redux/congresses';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { brighten } from '../../shared/services/brightness';
 import { useInForeground } from '../../shared/utils/useInForeground';
-import { spacing } from '../../styles/spacing';
+import { radius, spacing } from '../../styles/spacing';
 import { useColors } from '../../styles/theme';
 
 function TicketCode({ code }: { code: string }) {
@@ -34,6 +34,7 @@ function TicketCode({ code }: { code: string }) {
         accessible
         role="img"
         aria-label={t('ticket.code')}
+        style={styles.code}
       >
         <QRCode
           value={code}
@@ -43,7 +44,7 @@ function TicketCode({ code }: { code: string }) {
           backgroundColor={colors.paper}
         />
       </View>
-      <AppText selectable color="secondary" center>
+      <AppText selectable size={14} color="secondary" center>
         {code}
       </AppText>
     </>
@@ -84,4 +85,5 @@ export default function TicketScreen() {
 
 const styles = StyleSheet.create({
   ticket: { alignItems: 'center', gap: spacing.md },
+  code: { borderRadius: radius.card, overflow: 'hidden' },
 });
