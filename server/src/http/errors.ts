@@ -32,6 +32,12 @@ function asRefusal(error: FastifyError) {
       { megabytes: 1 },
     );
   }
+  if (error.statusCode === 415) {
+    return new Refusal(
+      'invalid',
+      "Send JSON with the content-type application/json, and a file's bytes with application/octet-stream.",
+    );
+  }
   return error.statusCode && error.statusCode < 500
     ? new Refusal('invalid', error.message)
     : null;
@@ -42,7 +48,10 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const refusal = asRefusal(error);
+  const refusal =
+    error === request.raw.errored
+      ? new Refusal('invalid', 'The request was cut off.')
+      : asRefusal(error);
   reply.type('application/json');
   if (!refusal) {
     // The stack alone: a database error's other fields can quote what users wrote.

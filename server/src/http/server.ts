@@ -33,6 +33,7 @@ export function createFastify({ settings }: Context) {
         req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }),
       },
     },
+    frameworkErrors: answerError,
     bodyLimit: LIMITS.jsonBodyBytes,
     // These end a transfer that has stalled, and an upload that only trickles.
     connectionTimeout: 3 * MINUTE,
