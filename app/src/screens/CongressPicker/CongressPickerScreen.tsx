@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '@congress/core/time/zone';
-import { SettingsIcon, TicketIcon } from '../../assets/icons';
+import { CalendarIcon, SettingsIcon, TicketIcon } from '../../assets/icons';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Failure } from '../../components/Failure';
@@ -35,6 +35,12 @@ export default function CongressPickerScreen({
   });
   const nothingYet = refresh.isPending ? (
     <Loading />
+  ) : profile?.canCreateCongress ? (
+    <EmptyState
+      icon={CalendarIcon}
+      title={t('picker.firstCongress')}
+      message={t('picker.firstCongressHint')}
+    />
   ) : (
     <EmptyState
       testID="no-congress"
@@ -72,7 +78,7 @@ export default function CongressPickerScreen({
       ))}
       {profile?.canCreateCongress && (
         <Button
-          kind="secondary"
+          kind={congresses.length === 0 ? 'primary' : 'secondary'}
           testID="create-congress"
           label={t('picker.create')}
           onPress={() => navigation.navigate('CreateCongress')}

@@ -7,6 +7,7 @@ import {
 } from '@congress/core/console/fields';
 import { role } from '@congress/core/contract/fields';
 import { ROLES } from '@congress/core/people';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { FormChoice } from '../../components/FormChoice';
 import { FormText } from '../../components/FormText';
@@ -82,6 +83,9 @@ export default function IssueTicketsScreen() {
                 ...ROLES.map(value => ({ value, label: t(`roles.${value}`) })),
               ]}
             />
+            <AppText size={12} color="secondary">
+              {t('console.usualRoleHint')}
+            </AppText>
             <FormText
               control={control}
               name="type"

@@ -47,7 +47,6 @@ export function ColumnChooser({
     <Card>
       <Heading>{t('import.columns')}</Heading>
       <FieldRow least={PICKER_WIDTH}>
-        {' '}
         {columns.map(({ header, field }, index) => (
           <Picker
             key={index}
@@ -79,7 +78,6 @@ export function TypeChooser({
     <Card>
       <Heading>{t('import.types')}</Heading>
       <FieldRow least={PICKER_WIDTH}>
-        {' '}
         {types.map(({ label, type, sessions }, index) => (
           <Picker
             key={index}
