@@ -2,7 +2,9 @@ import { compareText } from '../collections';
 import type { Announcement } from '../contract/announcements';
 
 /** Pinned first, then the newest. */
-export const inReadingOrder = (announcements: readonly Announcement[]) =>
+export const inReadingOrder = <Item extends Announcement>(
+  announcements: readonly Item[],
+) =>
   [...announcements].sort(
     (a, b) =>
       Number(b.pinned) - Number(a.pinned) ||

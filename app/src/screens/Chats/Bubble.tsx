@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { IMessage } from 'react-native-gifted-chat';
 import { useMutation } from '@tanstack/react-query';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Failure } from '../../components/Failure';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Refused } from '../../network/errors';
-import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { useAppDispatch } from '../../shared/redux/hooks';
 import { discardEntry } from '../../shared/redux/outbox';
-import { selectProgramme } from '../../shared/redux/programme';
 import {
   sendMessage,
   type Unsent,
 } from '../../shared/redux/social/chatActions';
-import { useFormat } from '../../shared/utils/useFormat';
+import { describeError } from '../../shared/utils/describeError';
 import { spacing, radius } from '../../styles/spacing';
 import { makeStyles } from '../../styles/theme';
-import type { IMessage } from 'react-native-gifted-chat';
+import { useSentTime } from './useSentTime';
 
 export interface Line extends IMessage {
   /** Null for the other side's. */
@@ -34,21 +34,26 @@ function Refusal({ unsent }: { unsent: Unsent }) {
   });
   return (
     <>
-      <Failure
-        error={
-          retry.error ?? discard.error ?? new Refused(unsent.failure ?? '', 400)
-        }
-      />
-      <Button
-        kind="plain"
-        label={t('common.retry')}
-        onPress={() => retry.mutate()}
-      />
-      <Button
-        kind="plain"
-        label={t('common.delete')}
-        onPress={() => discard.mutate()}
-      />
+      <AppText role="alert" size={14} color="danger">
+        {describeError(
+          t,
+          retry.error ??
+            discard.error ??
+            new Refused(unsent.failure ?? '', 400),
+        )}
+      </AppText>
+      <ButtonRow>
+        <Button
+          kind="plain"
+          label={t('common.retry')}
+          onPress={() => retry.mutate()}
+        />
+        <Button
+          kind="plain"
+          label={t('common.delete')}
+          onPress={() => discard.mutate()}
+        />
+      </ButtonRow>
     </>
   );
 }
@@ -60,16 +65,26 @@ export function Bubble({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
-  const zone = useAppSelector(selectProgramme)?.zone;
+  const sentTime = useSentTime();
   const caption = [
-    zone && !unsent && format.dayAndTime(Number(createdAt), zone),
+    !unsent && sentTime(Number(createdAt)),
     state && t(`chats.states.${state}`),
   ];
   return (
-    <View testID="message" style={[styles.bubble, state && styles.mine]}>
+    <View
+      testID="message"
+      style={[
+        styles.bubble,
+        state && styles.mine,
+        state === 'failed' && styles.failed,
+      ]}
+    >
       <AppText selectable>{text}</AppText>
-      <AppText size={12} color={state === 'failed' ? 'danger' : 'secondary'}>
+      <AppText
+        size={12}
+        color={state === 'failed' ? 'danger' : 'secondary'}
+        style={styles.caption}
+      >
         {caption.filter(Boolean).join(' · ')}
       </AppText>
       {unsent?.failure && <Refusal unsent={unsent} />}
@@ -83,9 +98,16 @@ const useStyles = makeStyles(colors => ({
     maxWidth: '80%',
     marginHorizontal: spacing.lg,
     marginVertical: spacing.xs,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  caption: { alignSelf: 'flex-end' },
   mine: { alignSelf: 'flex-end', backgroundColor: colors.tint },
+  failed: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.danger,
+  },
 }));

@@ -1,80 +1,73 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { groupBy } from '@congress/core/collections';
 import { ChatIcon } from '../../assets/icons';
-import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { PersonAvatar } from '../../components/PersonAvatar';
-import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { NotificationOffer } from '../../components/NotificationOffer';
+import { SyncedList } from '../../components/SyncedList';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { selectOpenCongressId } from '../../shared/redux/social/badges';
 import { selectUnsent } from '../../shared/redux/social/chatActions';
-import { selectChats, personIdOf } from '../../shared/redux/social/chats';
-import { syncNow } from '../../shared/redux/sync';
-import { spacing } from '../../styles/spacing';
+import { personIdOf, selectChats } from '../../shared/redux/social/chats';
+import { ChatRow, type ChatSummary } from './ChatRow';
+import { useSentTime } from './useSentTime';
+
+/** Chats with a message in the outbox come first. A first message has no conversation yet. */
+function useSummaries(): ChatSummary[] {
+  const { t } = useTranslation();
+  const sentTime = useSentTime({ brief: true });
+  const congressId = useAppSelector(selectOpenCongressId);
+  const chats = useAppSelector(state => selectChats(state, congressId));
+  const unsent = groupBy(
+    useAppSelector(state => selectUnsent(state, congressId)),
+    each => each.person.id,
+  );
+  const waiting = [...unsent].flatMap(([id, messages]) => {
+    const chat = chats.find(each => each.person?.id === id);
+    const hasFailure = messages.some(each => each.failure);
+    return messages.slice(-1).map(({ person, body }) => ({
+      id,
+      person: chat?.person ?? person,
+      unread: chat?.unread ?? 0,
+      body,
+      isOwn: true,
+      caption: t(hasFailure ? 'chats.states.failed' : 'chats.states.sending'),
+      hasFailure,
+    }));
+  });
+  const stored = chats.map(chat => ({
+    id: personIdOf(chat),
+    person: chat.person,
+    unread: chat.unread,
+    body: chat.lastMessage.body,
+    isOwn: chat.lastMessage.senderId !== chat.person?.id,
+    caption: sentTime(Date.parse(chat.lastMessage.sentAt)),
+    hasFailure: false,
+  }));
+  return [...waiting, ...stored.filter(({ id }) => !unsent.has(id))];
+}
 
 export default function ChatsTab() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const congressId = useAppSelector(selectOpenCongressId);
-  const chats = useAppSelector(state => selectChats(state, congressId));
-  const unsent = useAppSelector(state => selectUnsent(state, congressId));
-
-  const stored = chats.map(chat => ({
-    personId: personIdOf(chat),
-    person: chat.person,
-    unread: chat.unread,
-    detail: chat.lastMessage.body,
-  }));
-  // A first message that is still in the outbox has no conversation yet.
-  const beginning = [
-    ...new Map(unsent.map(each => [each.person.id, each])).values(),
-  ]
-    .filter(({ person }) => !stored.some(row => row.personId === person.id))
-    .map(({ person, failure }) => ({
-      personId: person.id,
-      person,
-      unread: 0,
-      detail: t(failure ? 'chats.states.failed' : 'chats.states.sending'),
-    }));
-
   return (
-    <FlashList
-      data={[...beginning, ...stored]}
-      keyExtractor={row => row.personId}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item: { personId, person, unread, detail } }) => (
-        <ListRow
-          testID="chat-row"
-          label={person?.name ?? t('people.deleted')}
-          detail={preview(detail)}
-          left={<PersonAvatar person={person} />}
-          right={<Badge count={unread} />}
-          onPress={() => navigation.navigate('Conversation', { personId })}
-        />
-      )}
-      refreshing={false}
-      onRefresh={() => dispatch(syncNow())}
-      contentContainerStyle={styles.list}
-      ListEmptyComponent={
-        <EmptyState
-          icon={ChatIcon}
-          title={t('chats.none')}
-          action={{
-            label: t('chats.find'),
-            onPress: () => navigation.navigate('Home', { tab: 'people' }),
-          }}
-        />
-      }
-    />
+    <>
+      <NotificationOffer />
+      <SyncedList
+        data={useSummaries()}
+        renderItem={({ item }) => <ChatRow chat={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={ChatIcon}
+            title={t('chats.none')}
+            message={t('chats.noneHint')}
+            action={{
+              label: t('chats.find'),
+              onPress: () => navigation.navigate('Home', { tab: 'people' }),
+            }}
+          />
+        }
+      />
+    </>
   );
 }
-
-const preview = (body: string) =>
-  body.replace(/\s+/g, ' ').replace(/^(.{60}).+/u, '$1…');
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});

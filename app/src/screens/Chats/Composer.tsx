@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import SendIcon from 'lucide-react-native/icons/send';
-import { View, TextInput } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, useController } from 'react-hook-form';
 import type { Person } from '@congress/core/contract/people';
@@ -15,9 +15,15 @@ import { sendMessage } from '../../shared/redux/social/chatActions';
 import { useDiscardGuard } from '../../shared/utils/useDiscardGuard';
 import { spacing, radius, TARGET } from '../../styles/spacing';
 import { makeStyles, useColors } from '../../styles/theme';
-import { fonts } from '../../styles/fonts';
+import { fonts, textScale } from '../../styles/fonts';
 
-export function Composer({ person }: { person: Person }) {
+export function Composer({
+  person,
+  onSend,
+}: {
+  person: Person;
+  onSend(): void;
+}) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const styles = useStyles();
@@ -39,6 +45,7 @@ export function Composer({ person }: { person: Person }) {
   function submit() {
     send.mutate(field.value);
     setValue('body', '');
+    onSend();
   }
   return (
     <>
@@ -73,20 +80,26 @@ export function Composer({ person }: { person: Person }) {
 const useStyles = makeStyles(colors => ({
   bar: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: spacing.sm,
     padding: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.card,
   },
   input: {
     flex: 1,
     minHeight: TARGET,
     maxHeight: 3 * TARGET,
-    padding: spacing.sm,
-    borderRadius: radius.card,
+    minWidth: 0,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radius.pill,
     backgroundColor: colors.page,
     color: colors.text,
     ...fonts.regular,
-    fontSize: 16,
+    fontSize: 16 * textScale,
+    // A browser's field doesn't grow with its text unless told to.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 }));

@@ -1,11 +1,18 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
+import { useNavigation } from '@react-navigation/native';
 import type { Message } from '@congress/core/contract/chat';
+import { ChatIcon } from '../../assets/icons';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Failure } from '../../components/Failure';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SyncBanner } from '../../components/SyncBanner';
 import type { ScreenProps } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectOpenCongressId } from '../../shared/redux/social/badges';
@@ -13,7 +20,8 @@ import {
   selectUnsent,
   type Unsent,
 } from '../../shared/redux/social/chatActions';
-import { selectChatWith, type Chat } from '../../shared/redux/social/chats';
+import type { Chat } from '../../shared/redux/social/chat';
+import { selectChatWith } from '../../shared/redux/social/chats';
 import { usePerson } from '../../shared/utils/usePeople';
 import ProfileIcon from 'lucide-react-native/icons/circle-user';
 import { Bubble, type Line } from './Bubble';
@@ -57,12 +65,10 @@ function linesOf(
   return [...stored, ...waiting].reverse();
 }
 
-export default function ConversationScreen({
-  route,
-  navigation,
-}: ScreenProps<'Conversation'>) {
+function Conversation({ personId }: { personId: string }) {
   const { t } = useTranslation();
-  const { personId } = route.params;
+  const navigation = useNavigation();
+  const list = useRef<FlatList<Line>>(null);
   const congressId = useAppSelector(selectOpenCongressId);
   const chat = useAppSelector(state =>
     selectChatWith(state, congressId, personId),
@@ -71,8 +77,14 @@ export default function ConversationScreen({
     selectUnsent(state, congressId),
   ).filter(each => each.person.id === personId);
   const profile = usePerson(personId, !chat);
-  const person = chat ? chat.person : (unsent[0]?.person ?? profile.data);
+  const current = chat ? chat.person : (unsent[0]?.person ?? profile.data);
+  // Between one source and the next, the composer and its text must stay.
+  const [person, setPerson] = useState(current);
+  if (current !== undefined && current !== person) {
+    setPerson(current);
+  }
   const { messages, earlier, loadEarlier } = useHistory(chat);
+  const lines = linesOf(messages, unsent, chat);
   useReading(personId, chat);
   return (
     <Screen
@@ -87,16 +99,26 @@ export default function ConversationScreen({
         )
       }
     >
-      <Failure error={earlier.error} />
-      {person === undefined ? (
-        <QueryState query={profile}>{nothing}</QueryState>
+      <SyncBanner />
+      {lines.length === 0 ? (
+        <QueryState query={profile}>
+          {({ blocked }) => (
+            <EmptyState
+              icon={ChatIcon}
+              title={t(blocked ? 'people.blockedByYou' : 'chats.empty')}
+            />
+          )}
+        </QueryState>
       ) : (
         <GiftedChat<Line>
-          messages={linesOf(messages, unsent, chat)}
+          messages={lines}
           user={ME}
+          // The library's types name the list's component here, but it hands over the instance.
+          messagesContainerRef={list as never}
           renderMessage={renderMessage}
           renderDay={nothing}
           isDayAnimationEnabled={false}
+          // Its own toolbar trims what it sends.
           renderInputToolbar={nothing}
           // Screen already makes room for the keyboard.
           keyboardAvoidingViewProps={{ enabled: false }}
@@ -106,16 +128,32 @@ export default function ConversationScreen({
             onPress: loadEarlier ?? nothing,
           }}
           renderLoadEarlier={({ onPress, isLoading }) => (
-            <Button
-              kind="plain"
-              label={t('chats.earlier')}
-              busy={isLoading}
-              onPress={onPress}
-            />
+            <>
+              <Failure error={earlier.error} />
+              <Button
+                kind="plain"
+                label={t('chats.earlier')}
+                busy={isLoading}
+                onPress={onPress}
+              />
+            </>
           )}
         />
       )}
-      {person && <Composer person={person} />}
+      {person && (
+        <Composer
+          person={person}
+          onSend={() => list.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
+      {person === null && <Banner message={t('chats.gone')} />}
     </Screen>
   );
+}
+
+/** A notification can point this screen at someone else, who must not get what was typed. */
+export default function ConversationScreen({
+  route: { params },
+}: ScreenProps<'Conversation'>) {
+  return <Conversation key={params.personId} personId={params.personId} />;
 }

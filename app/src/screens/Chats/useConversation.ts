@@ -1,23 +1,19 @@
-import { useState, useEffect } from 'react';
-import { AppState } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import type { Message } from '@congress/core/contract/chat';
+import { SOCIAL_LIMITS } from '@congress/core/social/limits';
 import { api } from '../../shared/redux/appStore';
-import { useAppDispatch } from '../../shared/redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { mergeMessages, type Chat } from '../../shared/redux/social/chat';
 import { markRead } from '../../shared/redux/social/chatActions';
 import { chatShown } from '../../shared/redux/social/chatOnScreen';
-import { mergeMessages, type Chat } from '../../shared/redux/social/chats';
+import { selectOffline } from '../../shared/redux/sync';
+import { useInForeground } from '../../shared/utils/useInForeground';
 
 /** While the conversation is in front of the user, its messages count as read. */
 export function useReading(personId: string, chat: Chat | undefined) {
   const dispatch = useAppDispatch();
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  const isReading = useIsFocused() && appState !== 'background';
+  const isReading = useInForeground('background');
   useEffect(() => {
     if (isReading) {
       dispatch(chatShown(personId));
@@ -34,40 +30,52 @@ export function useReading(personId: string, chat: Chat | undefined) {
 /** The stored messages, and the earlier pages that the user asks for. */
 export function useHistory(chat: Chat | undefined) {
   const [history, setHistory] = useState({
-    stored: chat?.messages,
+    chat,
     messages: chat?.messages ?? [],
     atStart: false,
   });
-  if (history.stored !== chat?.messages) {
+  if (history.chat !== chat) {
     const stored = chat?.messages ?? [];
-    // What the store lets go of stays on screen, unless that would leave a gap.
-    const joins = history.messages.some(each => each.id === stored[0]?.id);
+    // What the store lets go of stays on screen, unless that would leave a gap or a deleted account's words.
+    const joins =
+      history.chat?.person?.id === chat?.person?.id &&
+      history.messages.some(each => each.id === stored[0]?.id);
     setHistory({
-      stored: chat?.messages,
+      chat,
       messages: joins ? mergeMessages(history.messages, stored) : stored,
       atStart: joins && history.atStart,
     });
   }
-  const first = history.messages[0];
   const earlier = useMutation({
     mutationFn: ({ conversationId, seq }: Message) =>
       api.call('listMessages', {
         params: { conversationId },
         query: { before: seq },
       }),
-    onSuccess: page =>
-      setHistory(old => ({
-        ...old,
-        messages: mergeMessages(page.messages, old.messages),
-        atStart: !page.hasEarlier,
-      })),
+    onSuccess: (page, next) =>
+      setHistory(old =>
+        old.messages.some(each => each.id === next.id)
+          ? {
+              ...old,
+              messages: mergeMessages(page.messages, old.messages),
+              atStart: !page.hasEarlier,
+            }
+          : old,
+      ),
   });
-  return {
-    messages: history.messages,
-    earlier,
-    loadEarlier:
-      first && first.seq > 1 && !history.atStart
-        ? () => earlier.mutate(first)
-        : undefined,
-  };
+  const { messages, atStart } = history;
+  const first = messages[0];
+  const oldest = first && first.seq > 1 && !atStart ? first : undefined;
+
+  // An older chat has only its last message on the device.
+  const isOffline = useAppSelector(selectOffline);
+  const isThin = messages.length < SOCIAL_LIMITS.messagesPerPage;
+  const { mutate, isIdle } = earlier;
+  useEffect(() => {
+    if (oldest && isThin && isIdle && !isOffline) {
+      mutate(oldest);
+    }
+  }, [oldest, isThin, isIdle, isOffline, mutate]);
+
+  return { messages, earlier, loadEarlier: oldest && (() => mutate(oldest)) };
 }

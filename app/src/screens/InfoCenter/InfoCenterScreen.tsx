@@ -1,23 +1,51 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { InfoIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Pill } from '../../components/Pill';
+import { NotificationOffer } from '../../components/NotificationOffer';
 import { Screen } from '../../components/Screen';
+import { SyncBanner } from '../../components/SyncBanner';
+import { SyncedList } from '../../components/SyncedList';
 import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../routes/names';
-import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
-import { selectProgramme } from '../../shared/redux/programme';
+import { useAppDispatch } from '../../shared/redux/hooks';
 import {
-  selectAnnouncements,
   announcementRead,
+  type ShownAnnouncement,
 } from '../../shared/redux/social/announcements';
-import { selectOpenCongressId } from '../../shared/redux/social/badges';
-import { useFormat } from '../../shared/utils/useFormat';
+import { preview } from '../../shared/utils/preview';
 import { spacing } from '../../styles/spacing';
+import { AnnouncementMarks } from './AnnouncementMarks';
+import { useAnnouncements } from './useAnnouncements';
+
+interface ItemProps {
+  announcement: ShownAnnouncement;
+  isOpen: boolean;
+  onPress(): void;
+}
+
+function Item({ announcement, isOpen, onPress }: ItemProps) {
+  const { title, body, unread } = announcement;
+  return (
+    <Card testID="announcement-row">
+      <Touchable aria-expanded={isOpen} style={styles.head} onPress={onPress}>
+        <AnnouncementMarks {...announcement} />
+        <AppText size={18} weight={unread ? 'bold' : 'medium'}>
+          {title}
+        </AppText>
+        {!isOpen && (
+          <AppText color="secondary" numberOfLines={2}>
+            {preview(body)}
+          </AppText>
+        )}
+      </Touchable>
+      {isOpen && <AppText selectable>{body}</AppText>}
+    </Card>
+  );
+}
 
 export default function InfoCenterScreen({
   route,
@@ -25,12 +53,7 @@ export default function InfoCenterScreen({
 }: ScreenProps<'InfoCenter'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const format = useFormat();
-  const zone = useAppSelector(selectProgramme)?.zone;
-  const congressId = useAppSelector(selectOpenCongressId);
-  const announcements = useAppSelector(state =>
-    selectAnnouncements(state, congressId),
-  );
+  const { announcements, footer } = useAnnouncements();
   const openId = route.params?.id;
   useEffect(() => {
     if (openId) {
@@ -38,55 +61,33 @@ export default function InfoCenterScreen({
     }
   }, [dispatch, openId]);
   return (
-    <Screen scroll title={t('menu.InfoCenter')}>
-      {announcements.map(({ id, title, body, pinned, unread, publishedAt }) => (
-        <Card key={id} testID="announcement-row">
-          <Touchable
-            label={unread ? `${t('info.unread')}, ${title}` : title}
-            aria-expanded={id === openId}
-            style={styles.item}
+    <Screen title={t('menu.InfoCenter')}>
+      <SyncBanner />
+      <NotificationOffer />
+      <SyncedList
+        data={announcements}
+        renderItem={({ item }) => (
+          <Item
+            announcement={item}
+            isOpen={item.id === openId}
             onPress={() =>
-              navigation.setParams({ id: id === openId ? undefined : id })
+              navigation.setParams({
+                id: item.id === openId ? undefined : item.id,
+              })
             }
-          >
-            <View style={styles.marks}>
-              {pinned && <Pill tone="plain" label={t('info.pinned')} />}
-              {unread && <Pill label={t('info.unread')} />}
-              {zone && (
-                <AppText size={14} color="secondary">
-                  {format.dayAndTime(Date.parse(publishedAt), zone)}
-                </AppText>
-              )}
-            </View>
-            <AppText size={18} weight={unread ? 'bold' : 'medium'}>
-              {title}
-            </AppText>
-            {id !== openId && (
-              <AppText color="secondary" numberOfLines={1}>
-                {body}
-              </AppText>
-            )}
-          </Touchable>
-          {id === openId && <AppText selectable>{body}</AppText>}
-        </Card>
-      ))}
-      {announcements.length === 0 && (
-        <EmptyState
-          icon={InfoIcon}
-          title={t('info.none')}
-          message={t('info.noneHint')}
-        />
-      )}
+          />
+        )}
+        ListFooterComponent={footer}
+        ListEmptyComponent={
+          <EmptyState
+            icon={InfoIcon}
+            title={t('info.none')}
+            message={t('info.noneHint')}
+          />
+        }
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  item: { gap: spacing.xs },
-  marks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-});
+const styles = StyleSheet.create({ head: { gap: spacing.xs } });

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, ScrollView } from 'react-native';
 import { MeetingIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
+import { NotificationOffer } from '../../components/NotificationOffer';
 import { Screen } from '../../components/Screen';
+import { SyncBanner } from '../../components/SyncBanner';
+import { SyncedList } from '../../components/SyncedList';
 import { Tabs } from '../../components/Tabs';
+import type { ScreenProps } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectOpenCongressId } from '../../shared/redux/social/badges';
 import {
@@ -12,8 +15,7 @@ import {
   type TimedMeeting,
 } from '../../shared/redux/social/meetings';
 import { useMinute } from '../../shared/utils/useMinute';
-import { spacing } from '../../styles/spacing';
-import { MeetingCard } from './MeetingCard';
+import { isOpen, MeetingCard } from './MeetingCard';
 
 const LISTS = ['incoming', 'outgoing', 'upcoming'] as const;
 type List = (typeof LISTS)[number];
@@ -21,30 +23,30 @@ type List = (typeof LISTS)[number];
 const listOf = ({ status, incoming }: TimedMeeting): List =>
   status === 'accepted' ? 'upcoming' : incoming ? 'incoming' : 'outgoing';
 
-export default function MeetingsScreen() {
+/** The list that holds the meeting asked for, or else the one most worth a look. */
+function firstList(meetings: TimedMeeting[], askedId: string | undefined) {
+  const asked = meetings.filter(meeting => meeting.id === askedId);
+  const lists = (asked.length > 0 ? asked : meetings.filter(isOpen)).map(
+    listOf,
+  );
+  return (
+    (['incoming', 'upcoming', 'outgoing'] as const).find(each =>
+      lists.includes(each),
+    ) ?? 'incoming'
+  );
+}
+
+function Lists({ askedId }: { askedId: string | undefined }) {
   const { t } = useTranslation();
   const now = useMinute();
   const congressId = useAppSelector(selectOpenCongressId);
   const meetings = useAppSelector(state =>
     selectMeetings(state, congressId),
-  ).filter(
-    meeting =>
-      meeting.endsAt > now ||
-      (meeting.incoming && meeting.status === 'pending'),
-  );
-  const [list, setList] = useState<List>(() => {
-    const open = meetings
-      .filter(({ status }) => status === 'pending' || status === 'accepted')
-      .map(listOf);
-    return (
-      (['incoming', 'upcoming', 'outgoing'] as const).find(each =>
-        open.includes(each),
-      ) ?? 'incoming'
-    );
-  });
+  ).filter(meeting => meeting.endsAt > now);
+  const [list, setList] = useState(() => firstList(meetings, askedId));
   const shown = meetings.filter(meeting => listOf(meeting) === list);
   return (
-    <Screen title={t('menu.Meetings')}>
+    <>
       <Tabs<List>
         value={list}
         onChange={setList}
@@ -54,22 +56,30 @@ export default function MeetingsScreen() {
           testID: `meetings-${value}`,
         }))}
       />
-      <ScrollView contentContainerStyle={styles.list}>
-        {shown.map(meeting => (
-          <MeetingCard key={meeting.id} meeting={meeting} />
-        ))}
-        {shown.length === 0 && (
+      <SyncedList
+        key={list}
+        data={[...shown.filter(isOpen), ...shown.filter(each => !isOpen(each))]}
+        renderItem={({ item }) => <MeetingCard meeting={item} />}
+        ListEmptyComponent={
           <EmptyState
             icon={MeetingIcon}
             title={t('meetings.none')}
             message={t('meetings.noneHint')}
           />
-        )}
-      </ScrollView>
-    </Screen>
+        }
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { padding: spacing.lg, gap: spacing.md },
-});
+export default function MeetingsScreen({ route }: ScreenProps<'Meetings'>) {
+  const { t } = useTranslation();
+  const askedId = route.params?.id;
+  return (
+    <Screen title={t('menu.Meetings')}>
+      <SyncBanner />
+      <NotificationOffer />
+      <Lists key={askedId} askedId={askedId} />
+    </Screen>
+  );
+}

@@ -1,43 +1,46 @@
 import { useTranslation } from 'react-i18next';
-import { useQuery } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 import type { Person } from '@congress/core/contract/people';
 import { PeopleIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Failure } from '../../components/Failure';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { api } from '../../shared/redux/appStore';
-import { usePeopleAction, PEOPLE_KEY } from '../../shared/utils/usePeople';
+import { useBlocked, usePeopleAction } from '../../shared/utils/usePeople';
+import { spacing } from '../../styles/spacing';
 
 function BlockedPerson({ person }: { person: Person }) {
   const { t } = useTranslation();
   const action = usePeopleAction(person.id);
   return (
     <Card>
-      <AppText weight="medium">{person.name}</AppText>
+      <View style={styles.row}>
+        <Avatar name={person.name} />
+        <AppText weight="medium" style={styles.name}>
+          {person.name}
+        </AppText>
+        <Button
+          kind="secondary"
+          label={t('people.unblock')}
+          busy={action.isPending}
+          onPress={() => action.mutate('unblockPerson')}
+        />
+      </View>
       <Failure error={action.error} />
-      <Button
-        kind="secondary"
-        label={t('people.unblock')}
-        busy={action.isPending}
-        onPress={() => action.mutate('unblockPerson')}
-      />
     </Card>
   );
 }
 
 export default function BlockedScreen() {
   const { t } = useTranslation();
-  const blocks = useQuery({
-    queryKey: [PEOPLE_KEY, 'blocks'],
-    queryFn: () => api.call('listBlocks'),
-  });
+  const query = useBlocked();
   return (
     <Screen scroll title={t('people.blocked')}>
-      <QueryState query={blocks}>
+      <QueryState query={query}>
         {({ people }) =>
           people.length === 0 ? (
             <EmptyState
@@ -55,3 +58,13 @@ export default function BlockedScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  name: { flex: 1, minWidth: '40%' },
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Failure } from '../../components/Failure';
 import { usePeopleAction } from '../../shared/utils/usePeople';
 
@@ -9,17 +10,19 @@ export function ConnectionAnswer({ personId }: { personId: string }) {
   return (
     <>
       <Failure error={action.error} />
-      <Button
-        label={t('people.accept')}
-        disabled={action.isPending}
-        onPress={() => action.mutate('acceptConnection')}
-      />
-      <Button
-        kind="plain"
-        label={t('people.decline')}
-        disabled={action.isPending}
-        onPress={() => action.mutate('declineConnection')}
-      />
+      <ButtonRow>
+        <Button
+          kind="secondary"
+          label={t('people.decline')}
+          disabled={action.isPending}
+          onPress={() => action.mutate('declineConnection')}
+        />
+        <Button
+          label={t('people.accept')}
+          disabled={action.isPending}
+          onPress={() => action.mutate('acceptConnection')}
+        />
+      </ButtonRow>
     </>
   );
 }

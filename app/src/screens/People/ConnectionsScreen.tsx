@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ConnectionState, Person } from '@congress/core/contract/people';
 import { PeopleIcon } from '../../assets/icons';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Heading } from '../../components/Heading';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useConnections } from '../../shared/utils/usePeople';
@@ -11,11 +13,33 @@ import { PersonRow } from './PersonRow';
 
 const SECTIONS = ['received', 'connected', 'sent'] as const;
 
+function Section({
+  state,
+  people,
+}: {
+  state: Exclude<ConnectionState, 'none'>;
+  people: Person[];
+}) {
+  const { t } = useTranslation();
+  return people.length === 0 ? null : (
+    <Card testID={`connections-${state}`}>
+      <Heading>{t(`people.states.${state}`)}</Heading>
+      {people.map(person => (
+        <View key={person.id}>
+          <PersonRow person={person} />
+          {state === 'received' && <ConnectionAnswer personId={person.id} />}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
 export default function ConnectionsScreen() {
   const { t } = useTranslation();
+  const query = useConnections();
   return (
     <Screen scroll title={t('people.connections')}>
-      <QueryState query={useConnections()}>
+      <QueryState query={query}>
         {({ connections }) =>
           connections.length === 0 ? (
             <EmptyState
@@ -24,21 +48,15 @@ export default function ConnectionsScreen() {
               message={t('people.noConnectionsHint')}
             />
           ) : (
-            SECTIONS.flatMap(state =>
-              connections
-                .filter(each => each.state === state)
-                .map(({ person }) => (
-                  <Card key={person.id}>
-                    <AppText size={14} color="secondary">
-                      {t(`people.states.${state}`)}
-                    </AppText>
-                    <PersonRow person={person} />
-                    {state === 'received' && (
-                      <ConnectionAnswer personId={person.id} />
-                    )}
-                  </Card>
-                )),
-            )
+            SECTIONS.map(state => (
+              <Section
+                key={state}
+                state={state}
+                people={connections
+                  .filter(each => each.state === state)
+                  .map(each => each.person)}
+              />
+            ))
           )
         }
       </QueryState>

@@ -1,8 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useMutation } from '@tanstack/react-query';
-import type { Venue } from '@congress/core/programme/model';
-import { Choice } from '../../components/Choice';
-import { Failure } from '../../components/Failure';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { ProfileForm } from '../../components/ProfileForm';
 import { Screen } from '../../components/Screen';
@@ -13,36 +9,9 @@ import { selectCongress } from '../../shared/redux/congresses';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme, selectTexts } from '../../shared/redux/programme';
 import { toast } from '../../shared/services/toast';
-import { usePerson } from '../../shared/utils/usePeople';
+import { BoothForm } from './BoothForm';
 import { FacultyForm } from './FacultyForm';
-import { PhotoButtons } from './PhotoButtons';
-
-function BoothChoice({ userId, venue }: { userId: string; venue: Venue }) {
-  const { t } = useTranslation();
-  const me = usePerson(userId);
-  const save = useMutation({
-    mutationFn: (pinId: string) =>
-      api.call('setBooth', {
-        params: { congressId: venue.congress.id },
-        body: { pinId: pinId || null },
-      }),
-    onSuccess: () => me.refetch(),
-  });
-  const booths = venue.pins
-    .filter(pin => pin.kind === 'booth')
-    .map(({ id, label }) => ({ value: id, label }));
-  return (
-    <>
-      <Choice<string>
-        label={t('editProfile.booth')}
-        options={[{ value: '', label: t('editProfile.noBooth') }, ...booths]}
-        value={me.data?.booth?.id ?? ''}
-        onChange={save.mutate}
-      />
-      <Failure error={save.error ?? me.error} />
-    </>
-  );
-}
+import { PhotoEditor } from './PhotoEditor';
 
 export default function EditProfileScreen() {
   const { t } = useTranslation();
@@ -61,19 +30,19 @@ export default function EditProfileScreen() {
     );
   return (
     <Screen scroll title={t('editProfile.title')}>
-      <PersonAvatar person={profile} size={88} />
-      <PhotoButtons hasPhoto={Boolean(profile?.photoId)} save={savePhoto} />
+      <PhotoEditor hasPhoto={Boolean(profile?.photoId)} save={savePhoto}>
+        <PersonAvatar person={profile} size={88} />
+      </PhotoEditor>
       <ProfileForm onSaved={() => toast(t('editProfile.saved'))} />
       {profile && programme && congress?.ticket.role === 'exhibitor' && (
-        <BoothChoice userId={profile.id} venue={programme.venue} />
+        <BoothForm userId={profile.id} venue={programme.venue} />
       )}
       {texts &&
         congress?.speakerIds.map(id => {
           const speaker = programme?.speakerById.get(id);
-          const bio = texts[id] ?? '';
           return (
             speaker && (
-              <FacultyForm key={`${id}/${bio}`} speaker={speaker} bio={bio} />
+              <FacultyForm key={id} speaker={speaker} bio={texts[id] ?? ''} />
             )
           );
         })}

@@ -2,23 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { z } from 'zod';
 import { facultyFields } from '@congress/core/contract/people';
 import type { Speaker } from '@congress/core/programme/model';
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Failure } from '../../components/Failure';
 import { FormText } from '../../components/FormText';
+import { Heading } from '../../components/Heading';
+import { SpeakerAvatar } from '../../components/SpeakerAvatar';
 import type { UploadSource } from '../../network/apiClient';
-import { congressFile } from '../../shared/redux/alerts/files';
 import { api } from '../../shared/redux/appStore';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectOpenCongressId } from '../../shared/redux/social/badges';
 import { syncNow } from '../../shared/redux/sync';
 import { toast } from '../../shared/services/toast';
 import { useDiscardGuard } from '../../shared/utils/useDiscardGuard';
-import { useFile } from '../../shared/utils/useFile';
-import { PhotoButtons } from './PhotoButtons';
+import { PhotoEditor } from './PhotoEditor';
 
 export function FacultyForm({
   speaker,
@@ -31,25 +32,21 @@ export function FacultyForm({
   const dispatch = useAppDispatch();
   const congressId = useAppSelector(selectOpenCongressId);
   const params = { congressId, speakerId: speaker.id };
-  const photo = useFile(
-    speaker.photoId ? congressFile(congressId, speaker.photoId) : null,
-  );
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(facultyFields),
-    defaultValues: {
-      name: speaker.name,
-      affiliation: speaker.affiliation ?? '',
-      bio,
-    },
+    // A sync refreshes only the fields that the speaker hasn't touched.
+    values: { name: speaker.name, affiliation: speaker.affiliation ?? '', bio },
+    resetOptions: { keepDirtyValues: true },
   });
   useDiscardGuard(formState.isDirty);
   const save = useMutation({
-    mutationFn: () =>
-      handleSubmit(async body => {
-        await api.call('updateOwnFaculty', { params, body });
-        reset(body);
-        toast(t('editProfile.saved'));
-      })(),
+    mutationFn: (body: z.output<typeof facultyFields>) =>
+      api.call('updateOwnFaculty', { params, body }),
+    onSuccess(_reply, body) {
+      reset(body, { keepValues: true, keepDirtyValues: false });
+      toast(t('editProfile.saved'));
+      void dispatch(syncNow());
+    },
   });
   async function savePhoto(source: UploadSource | null) {
     await (source
@@ -58,12 +55,14 @@ export function FacultyForm({
     await dispatch(syncNow());
   }
   return (
-    <>
-      <AppText role="heading" size={18} weight="bold">
-        {t('editProfile.faculty')}
+    <Card testID="faculty-form">
+      <Heading>{t('editProfile.faculty')}</Heading>
+      <AppText size={14} color="secondary">
+        {t('editProfile.facultyHint')}
       </AppText>
-      <Avatar name={speaker.name} uri={photo.uri} size={88} />
-      <PhotoButtons hasPhoto={speaker.photoId !== null} save={savePhoto} />
+      <PhotoEditor hasPhoto={speaker.photoId !== null} save={savePhoto}>
+        <SpeakerAvatar speaker={speaker} size={88} />
+      </PhotoEditor>
       <FormText control={control} name="name" label={t('profileForm.name')} />
       <FormText
         control={control}
@@ -80,8 +79,8 @@ export function FacultyForm({
       <Button
         label={t('common.save')}
         busy={save.isPending}
-        onPress={() => save.mutate()}
+        onPress={handleSubmit(body => save.mutate(body))}
       />
-    </>
+    </Card>
   );
 }

@@ -8,15 +8,17 @@ import { selectMeetings } from './meetings';
 export const selectOpenCongressId = (state: RootState) =>
   selectCongress(state)?.id ?? '';
 
-/** Unread messages, unanswered invitations and unread announcements in the open congress. */
+/** Unread messages, invitations still worth an answer and unread announcements in the open congress. */
 export const selectBadges = createSelector(
   (state: RootState) => selectChats(state, selectOpenCongressId(state)),
   (state: RootState) => selectMeetings(state, selectOpenCongressId(state)),
   (state: RootState) => selectAnnouncements(state, selectOpenCongressId(state)),
-  (chats, meetings, announcements) => ({
+  (state: RootState) => state.sync.lastSyncAt ?? 0,
+  (chats, meetings, announcements, lastSyncAt) => ({
     chats: chats.reduce((sum, chat) => sum + chat.unread, 0),
     meetings: meetings.filter(
-      each => each.incoming && each.status === 'pending',
+      each =>
+        each.incoming && each.status === 'pending' && each.endsAt > lastSyncAt,
     ).length,
     info: announcements.filter(each => each.unread).length,
   }),

@@ -1,15 +1,15 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
-import type { Conversation } from '@congress/core/contract/chat';
 import type { ServerEvent } from '@congress/core/contract/events';
 import type { Person } from '@congress/core/contract/people';
 import { askForNotifications, notify } from '../alerts/notify';
 import { enqueue, selectOutbox, type OutboxEntry } from '../outbox';
 import type { AppThunk, RootState } from '../types';
+import { hasGap } from './chat';
 import {
-  conversationReceived,
-  conversationsSynced,
+  conversationsListed,
   messageReceived,
   messagesRead,
+  pagesReceived,
   selectChats,
   selectChatWith,
 } from './chats';
@@ -45,11 +45,17 @@ export const sendMessage =
     id = nanoid(),
   ): AppThunk<Promise<void>> =>
   async dispatch => {
+    // The caller may hold a whole profile, which has no place in the queue.
+    const { name, affiliation, photoId } = person;
     await dispatch(
       enqueue({
         id,
         kind: MESSAGE_KIND,
-        payload: { congressId, person, body },
+        payload: {
+          congressId,
+          person: { id: person.id, name, affiliation, photoId },
+          body,
+        },
       }),
     );
     void dispatch(askForNotifications());
@@ -104,33 +110,21 @@ const notifyIfUnread =
     }
   };
 
-const catchUp =
-  (conversation: Conversation, quietly: boolean): AppThunk<Promise<void>> =>
+/** Only so many fetch their history ahead. An older chat fetches it when opened. */
+const RECENT_CHATS = 20;
+
+const closeGaps =
+  (congressId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
-    const { id, person, lastMessage, readByMe } = conversation;
-    const known = getState().chats.byId[id];
-    const isComplete =
-      known &&
-      known.completeUpTo >= lastMessage.seq &&
-      known.person?.id === person?.id;
-    if (known && known.readByMe > readByMe) {
-      dispatch(markRead(id, known.readByMe));
-    }
-    if (isComplete && !person) {
-      return;
-    }
-    const page = isComplete
-      ? undefined
-      : (
-          await api.call('listMessages', {
-            params: { conversationId: id },
-            query: {},
-          })
-        ).messages;
-    const unreadBefore = getState().chats.byId[id]?.unread ?? 0;
-    dispatch(conversationReceived({ conversation, page }));
-    if (!quietly && conversation.unread > unreadBefore) {
-      dispatch(notifyIfUnread(id));
+    const chats = selectChats(getState(), congressId);
+    const older = chats.slice(RECENT_CHATS).filter(hasGap);
+    dispatch(pagesReceived(older.map(chat => [chat.lastMessage])));
+    for (const { id } of chats.slice(0, RECENT_CHATS).filter(hasGap)) {
+      const { messages } = await api.call('listMessages', {
+        params: { conversationId: id },
+        query: {},
+      });
+      dispatch(pagesReceived([messages]));
     }
   };
 
@@ -138,17 +132,26 @@ export const syncChats =
   (congressId: string): AppThunk<Promise<void>> =>
   (dispatch, getState, { api, coalesce }) =>
     coalesce(`chats/${congressId}`, async () => {
-      const quietly = !getState().chats.syncedCongresses[congressId];
-      const before = selectChats(getState(), congressId).map(chat => chat.id);
+      // A chat that begins while we wait may not be listed yet, and must stay.
+      const knownIds = selectChats(getState(), congressId).map(chat => chat.id);
       const { conversations } = await api.call('listConversations', {
         query: { congressId },
       });
       const listed = new Set(conversations.map(each => each.id));
-      const goneIds = before.filter(id => !listed.has(id));
-      dispatch(conversationsSynced({ congressId, goneIds }));
-      for (const conversation of conversations) {
-        await dispatch(catchUp(conversation, quietly));
+      const goneIds = knownIds.filter(id => !listed.has(id));
+      const before = getState().chats;
+      dispatch(conversationsListed({ congressId, conversations, goneIds }));
+      for (const { id, lastMessage, readByMe } of conversations) {
+        const known = before.byId[id];
+        if (known && known.readByMe > readByMe) {
+          dispatch(markRead(id, known.readByMe));
+        }
+        const isNews = lastMessage.seq > (known?.lastMessage.seq ?? 0);
+        if (isNews && before.syncedCongresses[congressId]) {
+          dispatch(notifyIfUnread(id));
+        }
       }
+      await dispatch(closeGaps(congressId));
     });
 
 export const receiveMessage =
@@ -156,12 +159,13 @@ export const receiveMessage =
     event: Extract<ServerEvent, { type: 'message.new' }>,
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const { conversationId, senderId, seq } = event.message;
+    const { conversationId, senderId } = event.message;
     dispatch(messageReceived(event));
     if (senderId === event.person.id) {
       dispatch(notifyIfUnread(conversationId));
     }
-    if ((getState().chats.byId[conversationId]?.completeUpTo ?? 0) < seq) {
+    const chat = getState().chats.byId[conversationId];
+    if (chat && hasGap(chat)) {
       await dispatch(syncChats(event.congressId));
     }
   };

@@ -71,7 +71,13 @@ const receive =
       case 'announcement.new':
       case 'announcement.changed':
         return dispatch(
-          receiveAnnouncements(event.congressId, [event.announcement]),
+          receiveAnnouncements(
+            {
+              congressId: event.congressId,
+              announcements: [event.announcement],
+            },
+            { justPublished: event.type === 'announcement.new' },
+          ),
         );
       case 'announcement.removed':
         return dispatch(

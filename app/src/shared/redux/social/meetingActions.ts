@@ -5,8 +5,10 @@ import {
   type MeetingAction,
 } from '@congress/core/social/meetings';
 import { translatorFor } from '../../../language/i18n';
+import { formatFor } from '../../utils/format';
 import { selectLanguage } from '../account/slices';
 import { askForNotifications, notify } from '../alerts/notify';
+import { selectProgrammeOf } from '../programme/slice';
 import type { AppThunk } from '../types';
 import { calendarEventSet, meetingsReceived, selectMeetings } from './meetings';
 
@@ -35,6 +37,28 @@ const syncCalendar =
       }
     });
 
+const notifyOf =
+  (meeting: Meeting): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const { id, congressId, status, person } = meeting;
+    const language = selectLanguage(getState());
+    const t = translatorFor(language);
+    const zone = selectProgrammeOf(getState(), congressId)?.zone;
+    const when =
+      zone && formatFor(language).dayAndTime(slotOf(meeting).startsAt, zone);
+    return dispatch(
+      notify({
+        id: `meeting-change/${id}`,
+        kind: 'meetings',
+        title: t(`meetings.news.${status}`),
+        body: [person?.name ?? t('people.deleted'), when]
+          .filter(Boolean)
+          .join(' · '),
+        target: { congressId, route: 'Meetings', params: { id } },
+      }),
+    );
+  };
+
 /** Stores what the server says, by any path, and tells the user once of what the other side did. */
 export const receiveMeetings =
   (
@@ -43,7 +67,6 @@ export const receiveMeetings =
     { quietly = false } = {},
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState, { serverClock }) => {
-    const t = translatorFor(selectLanguage(getState()));
     const known = getState().meetings.byCongress[congressId] ?? {};
     dispatch(meetingsReceived({ congressId, meetings }));
     for (const meeting of quietly ? [] : meetings) {
@@ -54,15 +77,7 @@ export const receiveMeetings =
         !meeting.changedByMe &&
         slotOf(meeting).endsAt > serverClock.now()
       ) {
-        await dispatch(
-          notify({
-            id: `meeting-change/${meeting.id}`,
-            kind: 'meetings',
-            title: t(`meetings.news.${meeting.status}`),
-            body: meeting.person?.name ?? t('people.deleted'),
-            target: { congressId, route: 'Meetings' },
-          }),
-        );
+        await dispatch(notifyOf(meeting));
       }
     }
     await dispatch(syncCalendar(congressId));

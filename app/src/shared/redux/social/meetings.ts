@@ -6,6 +6,7 @@ import {
 import type { Meeting } from '@congress/core/contract/meetings';
 import { isLaterStatus, slotOf } from '@congress/core/social/meetings';
 import type { RootState } from '../types';
+import { unlessEqual } from './storedSize';
 
 interface MeetingsState {
   byCongress: Record<string, Record<string, Meeting>>;
@@ -25,9 +26,8 @@ const slice = createSlice({
       const stored = (state.byCongress[payload.congressId] ??= {});
       for (const meeting of payload.meetings) {
         const known = stored[meeting.id];
-        const isStale = known && isLaterStatus(known.status, meeting.status);
-        if (!isStale && JSON.stringify(known) !== JSON.stringify(meeting)) {
-          stored[meeting.id] = meeting;
+        if (!known || !isLaterStatus(known.status, meeting.status)) {
+          stored[meeting.id] = unlessEqual(known, meeting);
         }
       }
     },

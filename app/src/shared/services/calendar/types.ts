@@ -7,7 +7,7 @@ export interface CalendarEvent {
 }
 
 export interface Calendar {
-  /** Asks the user, unless they have answered before. */
+  /** The system shows its question only while it would still take an answer. */
   askForAccess(): Promise<void>;
   /** Answers the event's id, or null without access or a calendar to write to. */
   add(event: CalendarEvent): Promise<string | null>;

@@ -6,6 +6,7 @@ export const pickPhoto: PickPhoto = async () => {
     mediaType: 'photo',
     maxWidth: PHOTO_SIDE,
     maxHeight: PHOTO_SIDE,
+    // Below 1, both systems encode even a small photo anew: HEIC becomes JPEG, and its GPS place is dropped.
     quality: 0.8,
     assetRepresentationMode: 'compatible',
   });

@@ -9,7 +9,9 @@ async function shrink(file: File) {
     Math.ceil(image.height * scale),
   );
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return canvas.convertToBlob({ type: file.type, quality: 0.8 });
+  // The server takes these two, and a PNG may be transparent.
+  const type = file.type === 'image/png' ? file.type : 'image/jpeg';
+  return canvas.convertToBlob({ type, quality: 0.8 });
 }
 
 export const pickPhoto: PickPhoto = async () => {
