@@ -107,6 +107,16 @@ window.inspectPage = ({ strings, namespaces, target }) => {
   const walker = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
+    if (
+      node.data &&
+      node.parentElement.closest('#root, [role=dialog]') &&
+      !node.parentElement.closest('[dir=auto], textarea')
+    ) {
+      report(
+        'text outside a Text, which a phone refuses',
+        node.parentElement.textContent,
+      );
+    }
     if (node.data.trim() && isShown(node.parentElement)) {
       inspectText(node);
     }

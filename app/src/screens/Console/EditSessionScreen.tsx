@@ -38,7 +38,13 @@ const BLANK: Omit<SessionFields, 'date'> = {
   speakerIds: [],
 };
 
-function Warnings({ session }: { session: Session }) {
+function Warnings({
+  session,
+  onOpen,
+}: {
+  session: Session;
+  onOpen(id: string): void;
+}) {
   const { t } = useTranslation();
   const { programme } = useConsole();
   const own = useMemo(
@@ -46,21 +52,23 @@ function Warnings({ session }: { session: Session }) {
       doubleBookings(programme).filter(each => each.sessions.includes(session)),
     [programme, session],
   );
-  return own.map(({ name, sessions }, index) => (
-    <Banner
-      key={index}
-      inset
-      tone="danger"
-      message={t('console.alsoIn', {
-        name,
-        title: sessions.find(other => other !== session)?.title,
-      })}
-    />
-  ));
+  return own.map(({ name, sessions: [first, second] }, index) => {
+    const { id, title } = first === session ? second : first;
+    return (
+      <Banner
+        key={index}
+        inset
+        tone="danger"
+        message={t('console.alsoIn', { name, title })}
+        action={{ label: t('console.show'), onPress: () => onOpen(id) }}
+      />
+    );
+  });
 }
 
 export default function EditSessionScreen({
   route,
+  navigation,
 }: ScreenProps<'EditSession'>) {
   const { t } = useTranslation();
   const { programme, params, item } = useConsole();
@@ -78,7 +86,12 @@ export default function EditSessionScreen({
     >
       {({ control }) => (
         <>
-          {session && <Warnings session={session} />}
+          {session && (
+            <Warnings
+              session={session}
+              onOpen={other => navigation.push('EditSession', { id: other })}
+            />
+          )}
           <EntryFields
             control={control}
             timeHint={t('console.timesIn', { zone: programme.zone.name })}

@@ -2,10 +2,28 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doubleBookings } from '@congress/core/console/doubleBookings';
+import type { Session } from '@congress/core/programme/model';
+import type { Programme } from '@congress/core/programme/programme';
 import { useFormat } from '../../shared/utils/useFormat';
 import { ListScreen } from './parts/ListScreen';
 import { joined, sessionRow } from './parts/rows';
 import { useConsole } from './parts/useConsole';
+
+/** A session is also found by its kind, its people and its talks. */
+function keywordsOf(programme: Programme, session: Session) {
+  const talks = programme.talksBySession.get(session.id) ?? [];
+  const people = [
+    ...session.chairIds,
+    ...session.speakerIds,
+    ...talks.flatMap(talk => talk.speakerIds),
+  ];
+  return joined(
+    session.typeLabel,
+    session.track,
+    ...people.map(id => programme.speakerById.get(id)?.name),
+    ...talks.map(talk => joined(talk.number, talk.title)),
+  );
+}
 
 export default function ManageSessionsScreen() {
   const { t } = useTranslation();
@@ -25,10 +43,7 @@ export default function ManageSessionsScreen() {
         warning: session.cancelled
           ? t('console.cancelled')
           : clashing.has(session) && t('console.doubleBooked'),
-        keywords: programme.talksBySession
-          .get(session.id)
-          ?.map(talk => joined(talk.number, talk.title))
-          .join(' '),
+        keywords: () => keywordsOf(programme, session),
       };
     });
   }, [programme, format, t]);

@@ -58,7 +58,7 @@ export function ColumnChooser({
             onChange={id => choose(header, id)}
           />
         ))}
-      </FieldRow>{' '}
+      </FieldRow>
     </Card>
   );
 }
@@ -95,7 +95,7 @@ export function TypeChooser({
             }
           />
         ))}
-      </FieldRow>{' '}
+      </FieldRow>
     </Card>
   );
 }

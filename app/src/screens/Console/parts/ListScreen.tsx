@@ -1,8 +1,8 @@
 import AddIcon from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { ForwardIcon } from '../../../assets/icons';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -63,6 +63,7 @@ export function SearchedList<Item extends Row>({
   children?: ReactNode;
 }) {
   const { t } = useTranslation();
+  const list = useRef<FlashListRef<Item>>(null);
   return (
     <Screen
       title={title}
@@ -82,11 +83,15 @@ export function SearchedList<Item extends Row>({
         testID="console-search"
         label={t('console.search')}
         value={query}
-        onChangeText={onQuery}
+        onChangeText={typed => {
+          list.current?.scrollToOffset({ offset: 0, animated: false });
+          onQuery(typed);
+        }}
         style={styles.search}
       />
       {children ?? (
         <FlashList
+          ref={list}
           data={rows}
           keyExtractor={row => row.id}
           keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ export interface Row {
   /** What needs the organizer's eye, such as a double booking. */
   warning?: string | false;
   /** Searched, but not shown. */
-  keywords?: string;
+  keywords?(): string;
 }
 
 /** The rows that hold every word of the query. Pass the same array while it hasn't changed. */
@@ -19,7 +19,7 @@ export function useMatches<Item extends Row>(rows: Item[], query: string) {
     () =>
       isSearching
         ? rows.map(({ label, detail, warning, keywords }) =>
-            nameKey(joined(label, detail, warning, keywords)),
+            nameKey(joined(label, detail, warning, keywords?.())),
           )
         : null,
     [rows, isSearching],
