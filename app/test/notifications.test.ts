@@ -62,6 +62,20 @@ test('an alarm is inexact without the permission, and due for renewal with it', 
   ]);
 });
 
+test('on iOS text is left as it is, and an alarm is due for renewal in another zone', async () => {
+  const system = jest.replaceProperty(Platform, 'OS', 'ios');
+  await notifications.schedule(notice);
+  expect(held.get('reminder').notification.title).toBe(notice.title);
+  expect(await notifications.scheduled()).toMatchObject([{ isTrusted: true }]);
+  const offset = new Date().getTimezoneOffset() + 60;
+  const zone = jest
+    .spyOn(Date.prototype, 'getTimezoneOffset')
+    .mockReturnValue(offset);
+  expect(await notifications.scheduled()).toMatchObject([{ isTrusted: false }]);
+  zone.mockRestore();
+  system.restore();
+});
+
 test('a time that has just passed schedules nothing', async () => {
   await notifications.schedule({ ...notice, at: Date.now() });
   expect(held.size).toBe(0);

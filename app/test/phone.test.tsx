@@ -13,6 +13,19 @@ const server = fork(join(__dirname, '../../e2e/support/phoneServer.ts'), {
 });
 const started = once(server, 'message');
 const phone = createPhone();
+/** Requests to any other server, such as NetInfo's default check. None is sent. */
+const strangers: string[] = [];
+const { fetch: send } = global;
+global.fetch = async (request, options) => {
+  const { url } = new Request(
+    request instanceof Request ? request.url : request,
+  );
+  if (!url.startsWith('http://127.0.0.1:')) {
+    strangers.push(url);
+    throw new Error('No such network.');
+  }
+  return send(request, options);
+};
 let kill = () => {};
 afterEach(() => kill());
 afterAll(() => server.kill());
@@ -59,9 +72,12 @@ async function launch() {
 }
 
 test('a new user signs in, sees the programme, and a star sets its reminder', async () => {
+  // The iOS keychain outlives an uninstall.
+  phone.keychain = { username: 'former-user', password: 'token' };
   const { screen, type, press, waitFor } = await launch();
   const [{ url, email, congressId, ids, accessToken }] = await started;
   await type('server-input', url);
+  expect(phone.keychain).toBeNull();
   await type('email-input', email);
   await press('continue');
   await screen.findByTestId('code-input');
@@ -83,6 +99,7 @@ test('a new user signs in, sees the programme, and a star sets its reminder', as
     expect((await reply.json()).stars).toMatchObject([{ id: ids.Sepsis }]);
   });
   await screen.findByText(/Last synced/);
+  expect(strangers).toEqual([]);
 });
 
 test('with the server gone, a tap on the reminder starts the app at its session', async () => {

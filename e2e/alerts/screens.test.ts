@@ -76,7 +76,7 @@ test('a move marks its agenda card until the Changes screen has shown it', async
   await rows.nth(2).waitFor();
   assert.match(
     await rows.first().innerText(),
-    /Moved[^]*Sepsis\nNow: .*10:30–11:30, Hall A\nWas: .*10:00–11:30, Hall B/,
+    /Moved[^]*Sepsis\nNow: .*10:30–11:30, Hall A\nWas: 10:00–11:30, Hall B/,
   );
   assert.deepEqual(await shownTitles(), ['Your agenda changed']);
   await press('Back');

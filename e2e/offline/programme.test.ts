@@ -16,7 +16,7 @@ import { eventually } from '../../server/test/support/client';
 import { seedCongress } from '../../server/test/support/seedCongress';
 import { startTestServer } from '../../server/test/support/testServer';
 import { headlessDevice, type HeadlessDevice } from '../support/headlessDevice';
-import { moveSessions } from './moveSessions';
+import { moveSessions } from './support';
 
 const server = await startTestServer({ now: '2027-04-01T08:00:00Z' });
 after(() => server.close());

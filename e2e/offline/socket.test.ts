@@ -44,6 +44,8 @@ test('a socket that stops answering pings is replaced', async t => {
   ends[0]!.onFrame('{"type":"pong"}');
   await pass(25);
   assert.ok(socket.isReady());
+  // An event that was under way is no answer.
+  ends[0]!.onFrame('{"type":"access.changed"}');
   await pass(10);
   assert.ok(!socket.isReady());
   await pass(1);

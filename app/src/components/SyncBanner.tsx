@@ -29,7 +29,7 @@ function DownloadBanner() {
         tone={failure === 'storage' ? 'danger' : 'info'}
         message={t(`sync.${failure}`)}
         action={{
-          label: t(running ? 'sync.trying' : 'common.retry'),
+          label: t(running ? 'sync.trying' : 'sync.retry'),
           onPress: () => dispatch(reconnect()),
         }}
       />

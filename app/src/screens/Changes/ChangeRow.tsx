@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { kindsOf, type Listing } from '@congress/core/changes/changes';
+import {
+  kindsOf,
+  timeChanged,
+  type Listing,
+} from '@congress/core/changes/changes';
 import type { LoggedChange } from '@congress/core/changes/log';
 import type { Zone } from '@congress/core/programme/model';
+import { calendarDayOf } from '@congress/core/time/zone';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
+import type { Format } from '../../shared/utils/format';
 import { timeAndPlace } from '../../shared/utils/timeAndPlace';
 import { useFormat } from '../../shared/utils/useFormat';
 import { spacing } from '../../styles/spacing';
@@ -15,6 +21,26 @@ import { spacing } from '../../styles/spacing';
 interface Props {
   change: LoggedChange;
   zone: Zone;
+}
+
+/** The old time or room, without what stayed the same. */
+function whatMoved(
+  before: Listing,
+  after: Listing,
+  zone: Zone,
+  format: Format,
+) {
+  const room = before.roomId === after.roomId ? null : before.room;
+  const dayOf = ({ startsAt }: Listing) => calendarDayOf(startsAt, zone);
+  if (dayOf(before) !== dayOf(after)) {
+    return timeAndPlace({ ...before, room }, zone, format);
+  }
+  return [
+    (timeChanged(before, after) || !room) && format.span(before, zone),
+    room,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function ChangeRow({ change, zone }: Props) {
@@ -27,15 +53,17 @@ export function ChangeRow({ change, zone }: Props) {
     return null;
   }
   const kinds = kindsOf(change);
-  const slot = (of: Listing) => timeAndPlace(of, zone, format);
-  const moved = kinds.includes('moved');
-  const current = moved
-    ? t('changes.now', { value: slot(listing) })
-    : slot(listing);
+  const slot = timeAndPlace(listing, zone, format);
+  const current = kinds.includes('moved')
+    ? t('changes.now', { value: slot })
+    : slot;
   const former = kinds.flatMap(kind =>
     before && after
       ? t('changes.was', {
-          value: kind === 'moved' ? slot(before) : before.title,
+          value:
+            kind === 'moved'
+              ? whatMoved(before, after, zone, format)
+              : before.title,
         })
       : [],
   );
@@ -43,7 +71,6 @@ export function ChangeRow({ change, zone }: Props) {
   return (
     <Touchable
       testID="change-row"
-      label={[...names, listing.title, current, ...former].join(', ')}
       style={styles.row}
       onPress={() => navigation.navigate('Session', { id })}
     >

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LOG_LENGTH } from '@congress/core/changes/log';
 import { ChangesIcon } from '../../assets/icons';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
 import {
   markChangesSeen,
@@ -51,9 +51,7 @@ export default function ChangesScreen() {
           getItemType={item => typeof item}
           renderItem={({ item }) =>
             typeof item === 'string' ? (
-              <AppText role="heading" weight="bold" style={styles.heading}>
-                {item}
-              </AppText>
+              <Heading style={styles.heading}>{item}</Heading>
             ) : (
               <ChangeRow change={item} zone={zone} />
             )

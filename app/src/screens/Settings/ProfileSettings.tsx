@@ -42,7 +42,7 @@ export function ProfileSettings() {
         onChange={setVisible}
       />
       {failure ? (
-        <Banner tone="danger" message={describeError(t, failure)} />
+        <Banner inset tone="danger" message={describeError(t, failure)} />
       ) : null}
       <ListRow
         label={t('settings.blocked')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
 
 interface Props {
   title: string;
@@ -10,9 +10,7 @@ interface Props {
 export function SettingsCard({ title, children }: Props) {
   return (
     <Card>
-      <AppText role="heading" size={18} weight="bold">
-        {title}
-      </AppText>
+      <Heading>{title}</Heading>
       {children}
     </Card>
   );
