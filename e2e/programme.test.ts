@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import type { Page } from 'playwright-core';
+import { eventually } from '../server/test/support/client';
 import {
   seedCongress,
   type SessionSeed,
@@ -71,7 +72,7 @@ test('scenario 2: a Los Angeles congress keeps its days and times on a device in
   );
   assert.match(
     await page.getByTestId('zone-hint').innerText(),
-    /Los Angeles.*7 Apr, 0?8:00/,
+    /Los Angeles.* 16 h ahead/,
   );
   assert.equal(await page.getByTestId('programme-view').count(), 0);
   await page.context().close();
@@ -107,6 +108,16 @@ test('scenario 7: a star keeps day, filter and scroll position, and shows in gri
   assert.equal(await page.getByTestId('active-filter').innerText(), 'Fungi');
   assert.ok(await page.getByTestId('day-chip').nth(1).isChecked());
 
+  // So do a look at the session, and at another tab.
+  await target.getByRole('button').click();
+  await page.getByTestId('session-summary').waitFor();
+  await page.getByTestId('back').click();
+  await page.getByTestId('tab-agenda').click();
+  await page.getByTestId('agenda-row').waitFor();
+  await page.getByTestId('tab-programme').click();
+  await starred(target).waitFor();
+  assert.equal(await scrollTop(page), top);
+
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await page.getByTestId('programme-view').click();
   await star(page.getByTestId('grid-cell').filter({ hasText: 'Topic 11' }));
@@ -137,13 +148,37 @@ test('scenario 15: at 15:30 the list opens at the running session, and hiding th
     },
   ]);
   await row(page, 'Running').getByText('On now').waitFor();
+  assert.equal(await page.getByTestId('programme-row').count(), 1);
+  await page.getByRole('button', { name: 'Show 20 earlier sessions' }).click();
+  await row(page, 'Morning 0').waitFor();
   await page.getByTestId('filters').click();
   await page.getByRole('switch', { name: 'Hide past' }).click();
   await page.getByTestId('filters-done').click();
   await row(page, 'Running').getByText('On now').waitFor();
   assert.equal(await page.getByTestId('programme-row').count(), 1);
+  assert.equal(await page.getByText('earlier sessions').count(), 0);
   await page.getByTestId('programme-view').click();
   await page.getByTestId('now-line').waitFor();
+  await page.context().close();
+});
+
+test('the last day of a long congress opens in view, with its clashes marked in list and grid', async () => {
+  const page = await openAt('2027-04-12T06:00Z', [
+    ...[6, 7, 8, 9, 10, 11].map(day => ({ title: 'Past', ...slot(day, 9) })),
+    { title: 'First choice', room: 'Hall', ...slot(12, 9) },
+    { title: 'Second choice', room: 'Hall', ...slot(12, 9) },
+  ]);
+  const today = page.getByRole('radio', { name: 'Today', checked: true });
+  await eventually(async () => (await today.boundingBox())!.x < 330);
+  await star(row(page, 'First choice'));
+  await star(row(page, 'Second choice'));
+  const spoken = (name: RegExp) => page.getByRole('button', { name }).waitFor();
+  await spoken(/9:00–10:00 · Hall, First choice, Clash, .*starred$/);
+  await page.getByTestId('programme-view').click();
+  await spoken(/9:00–10:00, First choice, Clash, Hall, starred$/);
+  const cells = await page.getByTestId('grid-cell').all();
+  const [left, right] = await Promise.all(cells.map(one => one.boundingBox()));
+  assert.ok(left!.x + left!.width <= right!.x);
   await page.context().close();
 });
 

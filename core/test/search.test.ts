@@ -117,3 +117,16 @@ test('a snippet shows the word that the row does not', () => {
     { text: ', again', matched: false },
   ]);
 });
+
+test('a plural and a linking word lose no match', () => {
+  const find = finder([
+    { title: 'Sepsis treatment' },
+    { title: 'A cohort study' },
+    { title: 'Hepatitis B' },
+    { title: 'Therapy today' },
+  ]);
+  assert.deepEqual(find('treatments of sepsis').sessions, ['Sepsis treatment']);
+  assert.deepEqual(find('cohort studies').sessions, ['A cohort study']);
+  assert.deepEqual(find('hepatitis a').sessions, []);
+  assert.deepEqual(find('the').sessions, ['Therapy today']);
+});

@@ -19,17 +19,29 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const ink = useInks()[color];
+  // A phone applies the limit by itself.
+  const most = props.maxFontSizeMultiplier ?? textScale;
+  const limited = most < textScale && sized(size, most);
   return (
     <Text
       {...props}
-      style={[sizes[size], faces[weight], ink, center && faces.center, style]}
+      style={[
+        sizes[size],
+        limited,
+        faces[weight],
+        ink,
+        center && faces.center,
+        style,
+      ]}
     />
   );
 }
 
-const sized = (points: number): TextStyle => ({
-  fontSize: points * textScale,
-  lineHeight: Math.round(points * textScale * 1.35),
+const sized = (points: number, scale = textScale): TextStyle => ({
+  fontSize: points * scale,
+  lineHeight: Math.round(points * scale * 1.35),
+  // Otherwise a browser keeps a long word whole, and it pushes its neighbours away.
+  minWidth: 0,
 });
 
 // Sheets, not inline styles, which a browser would have to work out for each text.

@@ -23,7 +23,13 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {Symbol && <Symbol size={16} color={colors[color]} />}
-        <AppText size={14} weight="medium" color={color} numberOfLines={1}>
+        <AppText
+          size={14}
+          weight="medium"
+          color={color}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {props.label}
         </AppText>
       </View>
@@ -32,7 +38,7 @@ export function Chip({
 }
 
 const useStyles = makeStyles(colors => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 2 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -44,5 +50,6 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 7,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

@@ -62,7 +62,19 @@ export const EntryRow = memo(function Row({
     ? t('entry.cancelled')
     : span && phaseOf(span, now) === 'running' && t('entry.now');
   const remark = note ?? marks.starredTalks;
-  const spoken = [title, facts, names, status, remark, ...marks.spoken];
+  const within =
+    talk && !options.inSession && t('entry.in', { title: session.title });
+  const pills = [status, marks.clashWords, remark, ...kinds];
+  // In the order shown, so that voice control finds the row by its words.
+  const spoken = [
+    facts,
+    title,
+    names,
+    within,
+    snippet,
+    ...pills,
+    marks.starredWord,
+  ];
 
   return (
     <Card testID={testID} style={[styles.card, style]}>
@@ -91,9 +103,9 @@ export const EntryRow = memo(function Row({
             numberOfLines={2}
           />
         ) : null}
-        {talk && !options.inSession && (
+        {within && (
           <AppText size={12} color="secondary" numberOfLines={1}>
-            {t('entry.in', { title: session.title })}
+            {within}
           </AppText>
         )}
         {snippet ? (
@@ -104,7 +116,7 @@ export const EntryRow = memo(function Row({
             color="secondary"
           />
         ) : null}
-        {(status || marks.clashWords || remark || kinds.length > 0) && (
+        {pills.some(Boolean) && (
           <View style={styles.pills}>
             {status && (
               <Pill label={status} tone={cancelled ? 'danger' : 'tint'} />

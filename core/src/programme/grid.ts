@@ -10,13 +10,6 @@ export interface GridBlock extends Span {
   lane: number;
 }
 
-export interface GridColumn {
-  room: string | null;
-  firstLane: number;
-  /** More than one where the room's sessions overlap. */
-  lanes: number;
-}
-
 /** Lays out sessions, given in time order, by room and time. No block is shorter than `shortest`, and none covers another. */
 export function layOutGrid(
   programme: Programme,
@@ -28,9 +21,9 @@ export function layOutGrid(
       Number(a === null) - Number(b === null) ||
       compareText(naturalKey(a ?? ''), naturalKey(b ?? '')),
   );
-  const columns: GridColumn[] = [];
   const blocks: GridBlock[] = [];
-  let lanes = 0;
+  /** Each lane's room. A room has several where its sessions overlap. */
+  const lanes: (string | null)[] = [];
   for (const [room, inRoom] of rooms) {
     const freeFrom: Instant[] = [];
     for (const session of inRoom) {
@@ -39,10 +32,9 @@ export function layOutGrid(
       const free = freeFrom.findIndex(time => time <= startsAt);
       const lane = free < 0 ? freeFrom.length : free;
       freeFrom[lane] = endsAt;
-      blocks.push({ session, startsAt, endsAt, lane: lanes + lane });
+      blocks.push({ session, startsAt, endsAt, lane: lanes.length + lane });
     }
-    columns.push({ room, firstLane: lanes, lanes: freeFrom.length });
-    lanes += freeFrom.length;
+    lanes.push(...freeFrom.map(() => room));
   }
 
   const first = sessions[0]?.startsAt ?? 0;
@@ -52,5 +44,5 @@ export function layOutGrid(
     { length: Math.ceil((last - startsAt) / HOUR) },
     (_, hour) => startsAt + hour * HOUR,
   );
-  return { columns, blocks, lanes, startsAt, hours };
+  return { blocks, lanes, startsAt, hours };
 }

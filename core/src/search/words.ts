@@ -51,13 +51,23 @@ export type Term = Spelling[];
 const TOO_SHORT_FOR_INSIDE = /^([a-z]{1,3}|\d)$/;
 const MOST_TERMS = 32;
 
-export const termsOf = (query: string): Term[] =>
-  [...new Set(wordsOf(query))].slice(0, MOST_TERMS).map(word =>
-    [...new Set([word, inAmericanSpelling(word)])].map(text => ({
-      text,
-      matchesInside: !TOO_SHORT_FOR_INSIDE.test(text),
-    })),
-  );
+/** Not "a", which tells hepatitis A from hepatitis B. */
+const LINKING_WORDS = new Set('and for in of on the to with'.split(' '));
+
+const singularOf = (word: string) =>
+  word.replace(/^(.{3,})ies$/, '$1y').replace(/^(.{3,}[^aisu])s$/, '$1');
+
+/** The words that a match must hold: "treatment of sepsis" also finds "Sepsis treatments". */
+export function termsOf(query: string): Term[] {
+  const words = [...new Set(wordsOf(query))].slice(0, MOST_TERMS);
+  const telling = words.filter(word => !LINKING_WORDS.has(word));
+  return (telling.length > 0 ? telling : words).map(word => {
+    const spellings = [word, inAmericanSpelling(word)];
+    return [...new Set([...spellings, ...spellings.map(singularOf)])].map(
+      text => ({ text, matchesInside: !TOO_SHORT_FOR_INSIDE.test(text) }),
+    );
+  });
+}
 
 export const FIT = { none: 0, inside: 1, start: 2, whole: 3 } as const;
 

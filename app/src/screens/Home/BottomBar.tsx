@@ -13,7 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import type { TabName } from '../../routes/names';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectBadges } from '../../shared/redux/social/badges';
-import { spacing } from '../../styles/spacing';
+import { CONTENT_WIDTH, spacing } from '../../styles/spacing';
 import { makeStyles, useColors } from '../../styles/theme';
 
 const TABS = [
@@ -59,6 +59,7 @@ export function BottomBar({
             size={12}
             weight="medium"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.25}
             color={name === active ? 'link' : 'secondary'}
             style={styles.label}
           >
@@ -78,12 +79,14 @@ export function BottomBar({
 const useStyles = makeStyles(colors => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
   tab: {
     flex: 1,
+    maxWidth: CONTENT_WIDTH / TABS.length,
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',

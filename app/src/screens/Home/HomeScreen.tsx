@@ -1,4 +1,4 @@
-import { useState, type ComponentType } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TicketIcon } from '../../assets/icons';
@@ -15,11 +15,16 @@ import ProgrammeTab from '../Programme/ProgrammeTab';
 import { BottomBar } from './BottomBar';
 import { HeaderMenu } from './HeaderMenu';
 
-const TABS: Record<TabName, ComponentType> = {
-  programme: ProgrammeTab,
-  agenda: onDemand(() => import('../Agenda/AgendaTab')),
-  people: onDemand(() => import('./PeopleTab')),
-  chats: onDemand(() => import('../Chats/ChatsTab')),
+const AgendaTab = onDemand(() => import('../Agenda/AgendaTab'));
+const PeopleTab = onDemand(() => import('./PeopleTab'));
+const ChatsTab = onDemand(() => import('../Chats/ChatsTab'));
+
+// As elements, so that a change of tab redraws none of them.
+const TABS: Record<TabName, ReactElement> = {
+  programme: <ProgrammeTab />,
+  agenda: <AgendaTab />,
+  people: <PeopleTab />,
+  chats: <ChatsTab />,
 };
 
 export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
@@ -49,19 +54,14 @@ export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
       ) : (
         <>
           <SyncBanner />
-          {visited.map(name => {
-            const Tab = TABS[name];
-            return (
-              <View
-                key={name}
-                style={name === tab ? styles.shown : styles.hidden}
-              >
-                <Contained>
-                  <Tab />
-                </Contained>
-              </View>
-            );
-          })}
+          {visited.map(name => (
+            <View
+              key={name}
+              style={name === tab ? styles.shown : styles.hidden}
+            >
+              <Contained>{TABS[name]}</Contained>
+            </View>
+          ))}
         </>
       )}
     </Screen>

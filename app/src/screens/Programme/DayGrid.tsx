@@ -55,6 +55,7 @@ export function DayGrid({ programme, sessions, now }: Props) {
     ((instant - grid.startsAt) / HOUR) * hourHeight;
   const height = grid.hours.length * hourHeight;
   const nowY = now === null ? -1 : yOf(now);
+  const showsNow = now !== null && nowY >= 0 && nowY <= height;
 
   const [startY] = useState(Math.max(0, Math.min(nowY, height) - hourHeight));
   const [x, setX] = useState(0);
@@ -78,9 +79,9 @@ export function DayGrid({ programme, sessions, now }: Props) {
       ),
     };
   }, []);
-  const isInView = (firstLane: number, lanes: number) =>
-    (firstLane + lanes) * laneWidth > x - STEP &&
-    firstLane * laneWidth < x + screen.width + STEP;
+  const isInView = (lane: number) =>
+    (lane + 1) * laneWidth > x - STEP &&
+    lane * laneWidth < x + screen.width + STEP;
 
   return (
     <View testID="programme-grid" style={styles.grid}>
@@ -100,6 +101,17 @@ export function DayGrid({ programme, sessions, now }: Props) {
               {format.time(hour, programme.zone)}
             </AppText>
           ))}
+          {showsNow && (
+            <AppText
+              size={12}
+              weight="bold"
+              color="onPrimary"
+              center
+              style={[styles.clock, { top: nowY - 8 * scale }]}
+            >
+              {format.time(now, programme.zone)}
+            </AppText>
+          )}
         </Animated.View>
       </View>
       <ScrollView
@@ -110,31 +122,29 @@ export function DayGrid({ programme, sessions, now }: Props) {
           setX(stepped(nativeEvent.contentOffset.x))
         }
       >
-        <View style={{ width: grid.lanes * laneWidth }}>
+        <View style={{ width: grid.lanes.length * laneWidth }}>
           <View style={{ height: headHeight }}>
-            {grid.columns
-              .filter(column => isInView(column.firstLane, column.lanes))
-              .map(({ room, firstLane, lanes }) => (
-                <View
-                  key={firstLane}
-                  style={[
-                    styles.room,
-                    {
-                      left: firstLane * laneWidth,
-                      width: lanes * laneWidth - GAP,
-                    },
-                  ]}
-                >
-                  <AppText
-                    size={12}
-                    weight="bold"
-                    color="onTint"
-                    numberOfLines={2}
+            {grid.lanes.map(
+              (room, lane) =>
+                isInView(lane) && (
+                  <View
+                    key={lane}
+                    style={[
+                      styles.room,
+                      { left: lane * laneWidth, width: laneWidth - GAP },
+                    ]}
                   >
-                    {room ?? t('programme.noRoom')}
-                  </AppText>
-                </View>
-              ))}
+                    <AppText
+                      size={12}
+                      weight="bold"
+                      color="onTint"
+                      numberOfLines={2}
+                    >
+                      {room ?? t('programme.noRoom')}
+                    </AppText>
+                  </View>
+                ),
+            )}
           </View>
           <Animated.ScrollView
             ref={down}
@@ -148,17 +158,11 @@ export function DayGrid({ programme, sessions, now }: Props) {
               {grid.hours.map(hour => (
                 <View key={hour} style={[styles.line, { top: yOf(hour) }]} />
               ))}
-              {nowY >= 0 && nowY <= height && (
-                <View
-                  testID="now-line"
-                  style={[styles.line, styles.now, { top: nowY }]}
-                />
-              )}
               {grid.blocks.map(({ session, lane, startsAt, endsAt }) => {
                 const top = yOf(startsAt);
                 const bottom = yOf(endsAt);
                 return (
-                  isInView(lane, 1) &&
+                  isInView(lane) &&
                   bottom > y - STEP &&
                   top < y + screen.height + STEP && (
                     <GridCell
@@ -176,6 +180,12 @@ export function DayGrid({ programme, sessions, now }: Props) {
                   )
                 );
               })}
+              {showsNow && (
+                <View
+                  testID="now-line"
+                  style={[styles.line, styles.now, { top: nowY }]}
+                />
+              )}
             </View>
           </Animated.ScrollView>
         </View>
@@ -207,5 +217,13 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.line,
     pointerEvents: 'none',
   },
-  now: { height: 2, backgroundColor: colors.accent },
+  now: { height: 2, backgroundColor: colors.accent, opacity: 0.6 },
+  clock: {
+    position: 'absolute',
+    left: GAP,
+    right: 0,
+    overflow: 'hidden',
+    borderRadius: spacing.sm,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -33,11 +33,23 @@ export const GridCell = memo(function Cell({
   const styles = useStyles();
   const open = useOpen();
   const { id, title } = session;
-  const { starred, starredTalks, clashWords, spoken } = useEntryMarks(id, t);
+  const { starred, starredTalks, clashWords, starredWord } = useEntryMarks(
+    id,
+    t,
+  );
   const time = useFormat().span(session, programme.zone);
   const room = roomNameOf(programme, session);
   const mark = lines > 1 && (clashWords || starredTalks);
   const showsTime = lines > (mark ? 3 : 2);
+  const shown = [showsTime && time, title, mark];
+  const spoken = new Set([
+    ...shown,
+    time,
+    room,
+    clashWords,
+    starredTalks,
+    starredWord,
+  ]);
   return (
     <View
       testID="grid-cell"
@@ -49,9 +61,7 @@ export const GridCell = memo(function Cell({
       ]}
     >
       <Touchable
-        label={[title, time, room, starredTalks, ...spoken]
-          .filter(Boolean)
-          .join(', ')}
+        label={[...spoken].filter(Boolean).join(', ')}
         onPress={() => open('Session', id)}
         style={styles.body}
       >

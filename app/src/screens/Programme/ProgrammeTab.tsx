@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CalendarIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
+import { selectCongress } from '../../shared/redux/congresses';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
 import { syncNow } from '../../shared/redux/sync';
@@ -10,21 +12,29 @@ import { Finder } from './Finder';
 export default function ProgrammeTab() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isOrganizer = useAppSelector(
+    state => selectCongress(state)?.ticket.role === 'organizer',
+  );
   const programme = useAppSelector(selectProgramme);
   if (!programme) {
     return <Loading />;
   }
-  return programme.sessions.length > 0 ? (
-    <Finder key={programme.venue.congress.id} programme={programme} />
-  ) : (
+  if (programme.sessions.length > 0) {
+    return <Finder key={programme.venue.congress.id} programme={programme} />;
+  }
+  const action = isOrganizer
+    ? {
+        label: t('console.import'),
+        onPress: () => navigation.navigate('Import'),
+      }
+    : { label: t('programme.refresh'), onPress: () => dispatch(syncNow()) };
+  return (
     <EmptyState
       icon={CalendarIcon}
       title={t('programme.empty')}
-      message={t('programme.emptyHelp')}
-      action={{
-        label: t('programme.refresh'),
-        onPress: () => dispatch(syncNow()),
-      }}
+      message={isOrganizer ? undefined : t('programme.emptyHelp')}
+      action={action}
     />
   );
 }

@@ -1,6 +1,13 @@
 import type { Day, Instant, Zone } from '@congress/core/programme/model';
 import type { Span } from '@congress/core/programme/programme';
-import { midnightUtc, wallClock } from '@congress/core/time/zone';
+import { midnightUtc, MINUTE, wallClock } from '@congress/core/time/zone';
+
+const onDevice = (instant: Instant) =>
+  instant - new Date(instant).getTimezoneOffset() * MINUTE;
+
+/** How far this device's clock is ahead of the congress's at that instant. */
+export const deviceLead = (instant: Instant, zone: Zone) =>
+  onDevice(instant) - wallClock(instant, zone);
 
 function createFormat(language: string) {
   // The device's own region decides between 14:00 and 2:00 PM.
@@ -33,8 +40,7 @@ function createFormat(language: string) {
   const date = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const time = (instant: Instant, zone: Zone) =>
     clock(wallClock(instant, zone));
-  const onDevice = (instant: Instant) =>
-    instant - new Date(instant).getTimezoneOffset() * 60_000;
+  const number = (value: number) => value.toLocaleString(locale);
   return {
     time,
     span: ({ startsAt, endsAt }: Span, zone: Zone) =>
@@ -47,8 +53,9 @@ function createFormat(language: string) {
     deviceTime: (instant: Instant) => clock(onDevice(instant)),
     deviceDayAndTime: (instant: Instant) =>
       `${shortDay(onDevice(instant))}, ${clock(onDevice(instant))}`,
+    number,
     size: (bytes: number) =>
-      `${(Math.ceil((bytes / 2 ** 20) * 10) / 10).toLocaleString(locale)} ${language === 'fr' ? 'Mo' : 'MB'}`,
+      `${number(Math.ceil((bytes / 2 ** 20) * 10) / 10)} ${language === 'fr' ? 'Mo' : 'MB'}`,
   };
 }
 

@@ -28,6 +28,6 @@ export function useEntryMarks(id: string, t: TFunction) {
     starred,
     clashWords,
     starredTalks: talkCount > 0 && t('entry.starredTalks', { n: talkCount }),
-    spoken: [clashWords, starred && t('entry.starred')],
+    starredWord: starred && t('entry.starred'),
   };
 }
