@@ -167,12 +167,12 @@ test('a database from a newer release is refused by every command, and left unto
   const archive = join(scratchFolder(), 'backup');
   const template = join(REPOSITORY, 'docs/programme-template.csv');
   for (const args of [
-    ['serve', '--port', '0'],
     ['import', template, '--congress', id],
     ['export', '--congress', id],
     ['ticket', '--congress', id, 'ada@example.org'],
     ['backup', archive],
     ['restore', template],
+    ['serve', '--port', '0'],
   ]) {
     assertRefused(
       await runCli([...args, '--data', dataDir], { env }),
