@@ -57,17 +57,10 @@ function checkEnd(rows: Row[], bytes: Buffer) {
   }
 }
 
-/**
- * Cuts what lies between quotes and line breaks down to one letter, which keeps the rows and their
- * quotes. The last row stays whole, so that its cells can be counted.
- */
+/** Cuts each stretch of text down to one letter. The rows, cells and quotes stay as they are. */
 function outliner(delimiter: string) {
-  const stretch = new RegExp(
-    String.raw`[^\s"${delimiter}](?:[^\r\n"]*[^\r\n"${delimiter}])?`,
-    'g',
-  );
-  return (text: string, bytesLeft: number) =>
-    bytesLeft > 3 * LIMITS.rowBytes ? text.replace(stretch, 'x') : text;
+  const stretch = new RegExp(`[^\\s"${delimiter}][^\r\n"${delimiter}]*`, 'g');
+  return (text: string) => text.replace(stretch, 'x');
 }
 
 /** Parses chunk by chunk, to refuse as soon as a limit is passed or the end is found cut. */
@@ -75,7 +68,7 @@ async function readRows(
   bytes: Buffer,
   encoding: string,
   delimiter: string,
-  reduce: ReturnType<typeof outliner> = text => text,
+  reduce = (text: string) => text,
 ) {
   const rows: Row[] = [];
   let [number, cellCount, lengthSinceRow] = [0, 0, 0];
@@ -103,7 +96,7 @@ async function readRows(
       }
       const text = decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
       lengthSinceRow += text.length;
-      yield reduce(text, bytes.length - start);
+      yield reduce(text);
     }
     yield decoder.end() ?? '';
   }
