@@ -43,6 +43,11 @@ test('an alarm that is late may still ring, unless it has become wrong', () => {
   }
 });
 
+test('a star exactly 15 minutes before the start sets nothing', () => {
+  assert.deepEqual(reconcile([notice], [], notice.at), NOTHING);
+  assert.deepEqual(reconcile([notice], [], notice.at - 1).schedule, [notice]);
+});
+
 test('an alarm that the system may have dropped is scheduled again', () => {
   assert.deepEqual(reconcile([notice], [{ notice, isTrusted: false }], 0), {
     cancel: [],
