@@ -18,6 +18,11 @@ export const linking: LinkingOptions<RouteParams> = {
       Home: '',
       Session: 'session/:id',
       Speaker: 'speaker/:id',
+      Conflict: 'conflict/:id',
+      Gap: {
+        path: 'gap/:startsAt(\\d{13})/:endsAt(\\d{13})',
+        parse: { startsAt: Number, endsAt: Number },
+      },
       Viewer: {
         path: 'viewer',
         parse: { attachment: JSON.parse },

@@ -98,14 +98,6 @@ export function withConflicts(
   };
 }
 
-/** The entries of a card that overlap one of these other cards. */
-export function entriesInTheWay(
-  card: AgendaCard,
-  others: readonly AgendaCard[],
-) {
-  return withConflicts(card, others).entries.filter(entry => entry.clash);
-}
-
 /** The cards that a card conflicts with: first those it surely does. */
 export const rivalsOf = (card: AgendaCard, cards: readonly AgendaCard[]) =>
   [...card.conflicts]

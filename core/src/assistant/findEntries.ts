@@ -68,16 +68,13 @@ function onSubject(
 }
 
 /** Prefers what resembles the user's stars, then plenaries, and leaves the stars' time free. */
-function recommended(
-  programme: Programme,
-  entries: Entry[],
-  starred: Entry[],
-  now: Instant,
-) {
+function recommended(programme: Programme, entries: Entry[], starred: Entry[]) {
   const starredIds = new Set(
     starred.map(({ session, talk }) => (talk ?? session).id),
   );
-  const resembling = suggest(programme, starredIds, now, Infinity).reverse();
+  const resembling = suggest(programme, starredIds, [
+    ...new Set(entries.map(entry => entry.session)),
+  ]).reverse();
   const points = new Map(
     resembling.map(({ session }, rank) => [session, rank + 2]),
   );
@@ -132,6 +129,6 @@ export function findEntries(
       moment !== 'next' || session.startsAt === entries[0]?.session.startsAt,
   );
   return intent === 'recommend'
-    ? recommended(programme, timely, starred, now).sort(inTimeOrder)
+    ? recommended(programme, timely, starred).sort(inTimeOrder)
     : timely;
 }

@@ -19,7 +19,10 @@ function collectAppearances(programme: Programme) {
     });
   for (const session of programme.sessions) {
     add(session.chairIds, { session, talk: null, role: 'chair' });
-    add(session.speakerIds, { session, talk: null, role: 'speaker' });
+    add(
+      session.speakerIds.filter(id => !session.chairIds.includes(id)),
+      { session, talk: null, role: 'speaker' },
+    );
     for (const talk of programme.talksBySession.get(session.id) ?? []) {
       add(talk.speakerIds, { session, talk, role: 'speaker' });
     }
@@ -29,7 +32,7 @@ function collectAppearances(programme: Programme) {
 
 const collected = new WeakMap<Programme, Map<string, Appearance[]>>();
 
-/** What a person chairs and presents, in the programme's order. */
+/** What a person chairs and presents, in the programme's order, each once. */
 export function appearancesOf(programme: Programme, speakerId: string) {
   const bySpeaker = collected.get(programme) ?? collectAppearances(programme);
   collected.set(programme, bySpeaker);

@@ -1,10 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AgendaCard, AgendaEntry } from '@congress/core/agenda/agenda';
+import type { AgendaCard } from '@congress/core/agenda/agenda';
+import { visitsOf } from '@congress/core/agenda/planning';
+import { phaseOf } from '@congress/core/programme/phase';
 import type { Programme } from '@congress/core/programme/programme';
-import { ForwardIcon, WarningIcon } from '../../assets/icons';
+import { MeetingIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
+import { AttachmentList } from '../../components/AttachmentList';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChangeMark } from '../../components/ChangeMark';
@@ -13,103 +16,100 @@ import { StarButton } from '../../components/StarButton';
 import { Touchable } from '../../components/Touchable';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { setStar } from '../../shared/redux/stars';
-import { cardPlace, cardTitle } from '../../shared/utils/cardWords';
+import {
+  cardPlace,
+  cardTime,
+  cardTitle,
+  factsLine,
+} from '../../shared/utils/cardWords';
 import { useFormat } from '../../shared/utils/useFormat';
-import { radius, spacing } from '../../styles/spacing';
+import { spacing, TARGET } from '../../styles/spacing';
 import { makeStyles, useColors } from '../../styles/theme';
+import { AgendaTalk } from './AgendaTalk';
+import { ClashNote } from './ClashNote';
+import { useOpenCard } from './useOpenCard';
+
+/** A star that the user has just taken away. */
+export interface Removal {
+  id: string;
+  title: string;
+}
 
 interface Props {
   card: AgendaCard;
   cards: AgendaCard[];
   programme: Programme;
-  onConflict(): void;
+  now: number;
+  onRemoved(removal: Removal): void;
 }
 
-export function AgendaRow({ card, cards, programme, onConflict }: Props) {
+/** A card with more talks than this folds, down to one fewer. */
+const MOST_UNFOLDED = 4;
+
+export function AgendaRow({ card, cards, programme, now, onRemoved }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const open = useOpenCard();
+  const [isUnfolded, setUnfolded] = useRecyclingState(false, [card.id]);
+  const { id, session, entries } = card;
   const title = cardTitle(t, card);
-  const place = cardPlace(programme, card);
-  const span = format.span(card, programme.zone);
-  const isLoose =
-    !card.meeting && card.entries.every(entry => entry.timing !== 'fixed');
-  const time = isLoose ? t('agenda.during', { span }) : span;
-  const whole = card.entries.find(entry => !entry.talk);
-  const dismissable = card.entries.filter(entry => entry.cancelled);
-
-  const certain = card.conflicts.filter(each => each.certain);
-  const [worst, ...others] = certain.length > 0 ? certain : card.conflicts;
-  const rival = cards.find(other => other.id === worst?.cardId);
-  const clash =
-    rival &&
-    t(worst?.certain ? 'agenda.clashes' : 'agenda.mayClash', {
-      title: cardTitle(t, rival),
-    }) + (others.length > 0 ? ` (+${others.length})` : '');
-
-  function renderTalk({
-    id,
-    talk,
-    duty,
-    timing,
-    starred,
-    cancelled,
-    ...times
-  }: AgendaEntry) {
-    const facts = [
-      timing === 'fixed' && format.span(times, programme.zone),
-      talk?.number,
-      talk?.board,
-      duty && t(`agenda.duty.${duty}`),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-    return (
-      talk && (
-        <View key={id} style={[styles.line, styles.talk]}>
-          <Touchable
-            label={`${talk.title}, ${facts}`}
-            onPress={() => navigation.navigate('Session', { id })}
-            style={styles.words}
-          >
-            {facts ? (
-              <AppText size={12} weight="medium" color="link">
-                {facts}
-              </AppText>
-            ) : null}
-            <AppText size={14} style={cancelled && styles.struck}>
-              {talk.title}
-            </AppText>
-          </Touchable>
-          {starred && <StarButton id={id} title={talk.title} />}
-        </View>
-      )
-    );
-  }
+  const place = factsLine(cardPlace(programme, card), session?.code);
+  const whole = entries.find(entry => !entry.talk);
+  const talks = entries.filter(entry => entry.talk);
+  const folds = talks.length > MOST_UNFOLDED;
+  const shownTalks = talks.filter(
+    (entry, index) =>
+      !folds ||
+      isUnfolded ||
+      index < MOST_UNFOLDED - 1 ||
+      entry.duty ||
+      entry.cancelled,
+  );
+  const materials = entries.flatMap(entry =>
+    entry.duty ? ((entry.talk ?? session)?.attachments ?? []) : [],
+  );
+  const cancelled = entries.filter(entry => entry.cancelled);
+  const isRunning = visitsOf(card).some(
+    visit => phaseOf(visit, now) === 'running',
+  );
+  const time = cardTime(t, format, programme.zone, card);
+  const status = session?.cancelled
+    ? t('agenda.cancelled')
+    : isRunning && t('entry.now');
+  const duty = whole?.duty && t(`agenda.duty.${whole.duty}`);
+  const spoken = [
+    card.clash &&
+      t(card.clash === 'certain' ? 'entry.clash' : 'entry.mayClash'),
+    whole?.starred && t('entry.starred'),
+  ];
+  const timeColor = card.clash === 'certain' ? 'danger' : 'link';
 
   return (
-    <Card testID="agenda-row" style={certain.length > 0 && styles.conflicted}>
-      <View style={styles.line}>
+    <Card testID="agenda-row" style={styles.card}>
+      <View style={styles.head}>
         <Touchable
-          label={[title, time, place, clash].filter(Boolean).join(', ')}
-          onPress={() =>
-            card.meeting
-              ? navigation.navigate('Meetings')
-              : navigation.navigate('Session', { id: card.id })
-          }
+          label={[time, status, duty, title, place, ...spoken]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => open(card)}
           style={styles.words}
         >
-          <View style={styles.pills}>
-            <Pill label={time} />
-            {whole?.duty && <Pill label={t(`agenda.duty.${whole.duty}`)} />}
-            {card.cancelled && (
-              <Pill tone="danger" label={t('agenda.cancelled')} />
+          <View style={styles.line}>
+            <AppText weight="bold" color={timeColor} style={styles.time}>
+              {time}
+            </AppText>
+            {status && (
+              <Pill
+                label={status}
+                tone={session?.cancelled ? 'danger' : 'tint'}
+              />
             )}
+            {duty && <Pill label={duty} />}
           </View>
-          <AppText weight="medium" style={card.cancelled && styles.struck}>
+          <AppText weight="medium" style={session?.cancelled && styles.struck}>
             {title}
           </AppText>
           {place ? (
@@ -118,41 +118,55 @@ export function AgendaRow({ card, cards, programme, onConflict }: Props) {
             </AppText>
           ) : null}
         </Touchable>
-        {whole?.starred && <StarButton id={card.id} title={title} />}
+        <View style={styles.corner}>
+          {card.meeting && <MeetingIcon size={24} color={colors.accent} />}
+          {whole?.starred && (
+            <StarButton
+              id={id}
+              title={title}
+              onToggled={() => onRemoved({ id, title })}
+            />
+          )}
+        </View>
       </View>
-      <ChangeMark ids={[card.id, ...card.entries.map(entry => entry.id)]} />
-      {card.entries.map(renderTalk)}
-      {clash ? (
-        <Touchable
-          testID="agenda-conflict"
-          label={clash}
-          onPress={onConflict}
-          style={[styles.line, styles.clash]}
-        >
-          <WarningIcon size={18} color={colors.danger} />
-          <AppText
-            size={14}
-            color="danger"
-            numberOfLines={2}
-            style={styles.words}
-          >
-            {clash}
-          </AppText>
-          <ForwardIcon size={18} color={colors.danger} />
-        </Touchable>
-      ) : null}
-      {card.squeezed && (
-        <AppText size={14} color="danger">
-          {t('agenda.squeezed')}
-        </AppText>
-      )}
-      {dismissable.length > 0 && (
+      <View style={styles.inset}>
+        <ChangeMark ids={[id, ...entries.map(entry => entry.id)]} />
+      </View>
+      <ClashNote card={card} cards={cards} />
+      {shownTalks.map(entry => (
+        <AgendaTalk
+          key={entry.id}
+          entry={entry}
+          programme={programme}
+          onUnstarred={onRemoved}
+        />
+      ))}
+      {folds && (
         <Button
-          kind="secondary"
+          kind="plain"
+          aria-expanded={isUnfolded}
+          label={
+            isUnfolded
+              ? t('agenda.showFewer')
+              : t('programme.showAll', { n: talks.length })
+          }
+          onPress={() => setUnfolded(!isUnfolded)}
+          style={styles.foot}
+        />
+      )}
+      {materials.length > 0 && (
+        <View style={[styles.inset, styles.foot]}>
+          <AttachmentList attachments={materials} />
+        </View>
+      )}
+      {cancelled.length > 0 && (
+        <Button
+          kind="plain"
           label={t('agenda.dismiss')}
           onPress={() =>
-            dismissable.forEach(({ id }) => dispatch(setStar(id, false)))
+            cancelled.forEach(entry => dispatch(setStar(entry.id, false)))
           }
+          style={styles.foot}
         />
       )}
     </Card>
@@ -160,15 +174,35 @@ export function AgendaRow({ card, cards, programme, onConflict }: Props) {
 }
 
 const useStyles = makeStyles(colors => ({
-  conflicted: { borderLeftWidth: 4, borderColor: colors.danger },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  words: { flex: 1, justifyContent: 'center', gap: spacing.xs },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  talk: { borderTopWidth: 1, borderColor: colors.line, paddingTop: spacing.sm },
-  struck: { textDecorationLine: 'line-through' },
-  clash: {
-    backgroundColor: colors.dangerTint,
-    borderRadius: radius.card,
-    padding: spacing.sm,
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  head: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
   },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  time: { flexShrink: 1 },
+  corner: {
+    width: TARGET,
+    height: TARGET,
+    margin: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inset: { paddingHorizontal: spacing.lg },
+  foot: {
+    minHeight: TARGET,
+    borderRadius: 0,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  struck: { textDecorationLine: 'line-through' },
 }));

@@ -7,6 +7,7 @@ import type { Speaker } from '@congress/core/programme/model';
 import type { Programme } from '@congress/core/programme/programme';
 import { search } from '@congress/core/search/search';
 import { PeopleIcon } from '../../assets/icons';
+import { AwaitingProgramme } from '../../components/AwaitingProgramme';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryList, type ListItem } from '../../components/EntryList';
 import { Loading } from '../../components/Loading';
@@ -18,7 +19,7 @@ import { spacing } from '../../styles/spacing';
 
 export default function FacultyTab() {
   const programme = useAppSelector(selectProgramme);
-  return programme ? <Faculty programme={programme} /> : <Loading />;
+  return programme ? <Faculty programme={programme} /> : <AwaitingProgramme />;
 }
 
 const asItem = ({ speaker }: { speaker: Speaker }): ListItem => ({
@@ -41,12 +42,13 @@ function Faculty({ programme }: { programme: Programme }) {
       ),
     [programme],
   );
+  const isSearching = query.trim() !== '';
   const items = useMemo(
     () =>
-      index && query.trim()
-        ? search(index, programme, query).people.map(asItem)
+      isSearching
+        ? index && search(index, programme, query).people.map(asItem)
         : everyone,
-    [index, programme, query, everyone],
+    [index, programme, query, isSearching, everyone],
   );
   return (
     <View style={styles.fill}>
@@ -57,13 +59,17 @@ function Faculty({ programme }: { programme: Programme }) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      {items.length > 0 ? (
-        <EntryList items={items} topOn={query} />
+      {!items ? (
+        <Loading />
+      ) : items.length > 0 ? (
+        <EntryList items={items} topOn={query} stickyHeadings />
       ) : (
         <EmptyState
           icon={PeopleIcon}
-          title={t(query ? 'programme.nothing' : 'faculty.empty')}
-          message={t(query ? 'faculty.nothingHelp' : 'programme.emptyHelp')}
+          title={t(isSearching ? 'programme.nothing' : 'faculty.empty')}
+          message={t(
+            isSearching ? 'faculty.nothingHelp' : 'programme.emptyHelp',
+          )}
         />
       )}
     </View>

@@ -13,7 +13,7 @@ import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
 import { Findings } from './Findings';
 import { useFinding } from './useFinding';
-import { ZoneHint } from './ZoneHint';
+import { ZoneHint } from '../../components/ZoneHint';
 
 // A change of day or filter has no time to spare for redrawing these.
 const Tool = memo(IconButton);

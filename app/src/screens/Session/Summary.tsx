@@ -1,25 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import ListIcon from 'lucide-react-native/icons/list';
+import PinIcon from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Session, Talk } from '@congress/core/programme/model';
+import { phaseOf } from '@congress/core/programme/phase';
 import {
   roomNameOf,
   talkSpan,
   type Programme,
 } from '@congress/core/programme/programme';
 import { programmeDayOf } from '@congress/core/time/zone';
-import { ForwardIcon, MapIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
-import { StarButton } from '../../components/StarButton';
-import { differsFromDevice } from '../../shared/utils/differsFromDevice';
+import { factsLine } from '../../shared/utils/cardWords';
+import { deviceLead } from '../../shared/utils/format';
 import { typeName } from '../../shared/utils/typeName';
 import { useFormat } from '../../shared/utils/useFormat';
+import { useMinute } from '../../shared/utils/useMinute';
 import { useOpen } from '../../shared/utils/useOpen';
 import { spacing } from '../../styles/spacing';
-import { useColors } from '../../styles/theme';
+import { Attendance } from './Attendance';
+import { Fact } from './Fact';
 
 export interface EntryProps {
   programme: Programme;
@@ -28,38 +32,29 @@ export interface EntryProps {
 }
 
 /** What, when and where. */
-export function Summary({ programme, session, talk }: EntryProps) {
+export function Summary(entry: EntryProps) {
+  const { programme, session, talk } = entry;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const open = useOpen();
-  const forward = <ForwardIcon size={20} color={useColors().secondary} />;
+  const now = useMinute();
   const { zone } = programme;
-  const { id, title } = talk ?? session;
   const cancelled = session.cancelled || talk?.cancelled;
   const ownSpan = talk ? talkSpan(talk, session) : session;
   const span = ownSpan ?? session;
   const time = format.span(span, zone);
   const number = talk ? talk.number : session.code;
   const room = roomNameOf(programme, session);
-  const pin =
-    room && programme.venue.pins.find(one => one.roomId === session.roomId);
+  const { roomId } = session;
+  const isOnPlan = programme.venue.pins.some(pin => pin.roomId === roomId);
   return (
-    <Card testID="session-summary">
-      <View style={styles.head}>
-        <AppText
-          role="heading"
-          size={20}
-          weight="bold"
-          selectable
-          style={[styles.title, cancelled && styles.struck]}
-        >
-          {title}
-        </AppText>
-        <StarButton id={id} title={title} />
-      </View>
+    <Card testID="session-summary" style={styles.card}>
       <View style={styles.pills}>
         {cancelled && <Pill tone="danger" label={t('entry.cancelled')} />}
+        {!cancelled && ownSpan && phaseOf(ownSpan, now) === 'running' && (
+          <Pill label={t('entry.now')} />
+        )}
         {number && <Pill label={number} />}
         {talk?.board && (
           <Pill label={t('entry.board', { board: talk.board })} />
@@ -68,51 +63,68 @@ export function Summary({ programme, session, talk }: EntryProps) {
           tone="plain"
           label={typeName(t, session.typeLabel ?? session.type)}
         />
-        {session.track && <Pill tone="plain" label={session.track} />}
       </View>
-      <AppText weight="medium" color="link">
-        {format.longDay(programmeDayOf(session.startsAt, zone))}
-        {' · '}
-        {ownSpan ? time : t('entry.during', { time })}
-      </AppText>
-      {differsFromDevice(span.startsAt, zone) && (
-        <AppText size={14} color="secondary">
-          {t('session.onDevice', {
-            time: format.deviceDayAndTime(span.startsAt),
-          })}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          size={20}
+          weight="bold"
+          selectable
+          style={cancelled && styles.struck}
+        >
+          {(talk ?? session).title}
         </AppText>
-      )}
-      {pin ? (
-        <ListRow
-          testID="session-room"
-          icon={MapIcon}
-          label={room}
-          detail={t('session.showOnPlan')}
-          right={forward}
-          onPress={() =>
-            navigation.navigate('Floorplan', {
-              roomId: session.roomId ?? undefined,
+        {session.track && (
+          <AppText size={14} color="secondary">
+            {session.track}
+          </AppText>
+        )}
+      </View>
+      <View>
+        <Fact
+          icon={ClockIcon}
+          text={factsLine(
+            format.longDay(programmeDayOf(session.startsAt, zone)),
+            ownSpan ? time : t('entry.during', { time }),
+          )}
+          detail={
+            deviceLead(span.startsAt, zone) !== 0 &&
+            t('session.onDevice', {
+              time: format.deviceDayAndTime(span.startsAt),
             })
           }
         />
-      ) : (
-        room && <AppText weight="medium">{room}</AppText>
-      )}
-      {talk && (
-        <ListRow
-          label={session.title}
-          detail={t('session.whole')}
-          right={forward}
-          onPress={() => open('Session', session.id)}
-        />
-      )}
+        {roomId && room && (
+          <Fact
+            testID="session-room"
+            icon={PinIcon}
+            text={room}
+            detail={isOnPlan && t('session.showOnPlan')}
+            onPress={
+              isOnPlan
+                ? () => navigation.navigate('Floorplan', { roomId })
+                : undefined
+            }
+          />
+        )}
+        {talk && (
+          <Fact
+            testID="whole-session"
+            icon={ListIcon}
+            text={session.title}
+            detail={t('session.whole')}
+            onPress={() => open('Session', session.id)}
+          />
+        )}
+      </View>
+      <Attendance {...entry} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'flex-start' },
-  title: { flex: 1, paddingTop: spacing.sm },
+  card: { gap: spacing.md },
+  titles: { gap: spacing.xs },
   struck: { textDecorationLine: 'line-through' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

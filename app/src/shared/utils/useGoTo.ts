@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { openCongress, selectCongress } from '../redux/congresses';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
@@ -10,19 +10,29 @@ export interface Destination {
   params?: object;
 }
 
+/** A like screen about something else stays underneath, with whatever was typed into it. */
+function stepTo({ route, params = {} }: Destination) {
+  const top = navigationHandle.getCurrentRoute();
+  const shown: Record<string, unknown> = { ...top?.params };
+  const isAboutOther =
+    top?.name === route &&
+    Object.entries(params).some(([name, value]) => shown[name] !== value);
+  return isAboutOther && route !== 'Home'
+    ? StackActions.push(route, params)
+    : CommonActions.navigate(route, params, { pop: route === 'Home' });
+}
+
 /** Navigates as soon as the navigator has the route, which on a cold start is not at once. */
-function navigateWhenAble({ route, params }: Destination, done: () => void) {
+function navigateWhenAble(destination: Destination, done: () => void) {
   const stop = navigationHandle.addListener('state', attempt);
   function attempt() {
     if (
       navigationHandle.isReady() &&
-      navigationHandle.getRootState()?.routeNames.includes(route)
+      navigationHandle.getRootState()?.routeNames.includes(destination.route)
     ) {
       stop();
       done();
-      navigationHandle.dispatch(
-        CommonActions.navigate(route, params, { pop: route === 'Home' }),
-      );
+      navigationHandle.dispatch(stepTo(destination));
     }
   }
   attempt();

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Instant, Zone } from '@congress/core/programme/model';
 import { HOUR } from '@congress/core/time/zone';
-import { AppText } from '../../components/AppText';
-import { deviceLead } from '../../shared/utils/format';
-import { useFormat } from '../../shared/utils/useFormat';
-import { spacing } from '../../styles/spacing';
+import { AppText } from './AppText';
+import { deviceLead } from '../shared/utils/format';
+import { useFormat } from '../shared/utils/useFormat';
+import { spacing } from '../styles/spacing';
 
 /** Says that times are the congress's, when the device's clock differs from them. */
 export function ZoneHint({ at, zone }: { at: Instant; zone: Zone }) {
