@@ -217,3 +217,25 @@ test('a poster is found within its session, and its author in the faculty', asyn
   );
   await page.context().close();
 });
+
+test('a screen whose code does not arrive says so, and the rest goes on', async () => {
+  const { congressId } = await seedCongress(app.server.context, [
+    { title: 'Opening', ...slot(6, 9) },
+  ]);
+  app.server.advanceClock(Date.now() - app.server.context.now());
+  await app.server.member(congressId, 'patchy@example.org');
+  const page = await app.enter('patchy@example.org', {
+    serviceWorkers: 'block',
+  });
+  await page.route('**/ChatsTab-*', route => route.abort());
+  await page.getByTestId('tab-chats').click();
+  await page.getByText('This screen can’t be shown').waitFor();
+  await page.getByTestId('tab-programme').click();
+  await star(row(page, 'Opening'));
+
+  await page.unrouteAll();
+  await page.getByTestId('tab-chats').click();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByText(/^No (chats|conversations)/).waitFor();
+  await page.context().close();
+});

@@ -1,4 +1,4 @@
-import { Suspense, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
@@ -47,9 +47,7 @@ function selectStage(state: RootState): keyof typeof STAGES {
 }
 
 const contained = ({ children }: { children: ReactElement }) => (
-  <Contained header>
-    <Suspense fallback={null}>{children}</Suspense>
-  </Contained>
+  <Contained header>{children}</Contained>
 );
 
 export function RootStack() {

@@ -1,12 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SECOND } from '@congress/core/time/zone';
 import { TicketIcon } from '../../assets/icons';
 import { Contained } from '../../components/Contained';
 import { EmptyState } from '../../components/EmptyState';
 import { LastSync } from '../../components/LastSync';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
+import { agendaScreens } from '../../routes/agendaRoutes';
 import type { ScreenProps, TabName } from '../../routes/names';
 import { onDemand } from '../../routes/onDemand';
 import { selectCongress } from '../../shared/redux/congresses';
@@ -27,6 +29,14 @@ const TABS: Record<TabName, ReactElement> = {
   chats: <ChatsTab />,
 };
 
+/** Reads the code of the two screens that most visits go on to. One that fails is read again when opened. */
+function preloadPlanning() {
+  void Promise.allSettled([
+    agendaScreens.Session.preload(),
+    AgendaTab.preload(),
+  ]);
+}
+
 export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const congress = useAppSelector(selectCongress);
@@ -36,6 +46,10 @@ export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
   if (!visited.includes(tab)) {
     setVisited([...visited, tab]);
   }
+  useEffect(() => {
+    const timer = setTimeout(preloadPlanning, SECOND);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Screen
       back={false}

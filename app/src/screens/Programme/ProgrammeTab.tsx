@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CalendarIcon } from '../../assets/icons';
+import { AwaitingProgramme } from '../../components/AwaitingProgramme';
 import { EmptyState } from '../../components/EmptyState';
-import { Loading } from '../../components/Loading';
 import { selectCongress } from '../../shared/redux/congresses';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
@@ -18,7 +18,7 @@ export default function ProgrammeTab() {
   );
   const programme = useAppSelector(selectProgramme);
   if (!programme) {
-    return <Loading />;
+    return <AwaitingProgramme />;
   }
   if (programme.sessions.length > 0) {
     return <Finder key={programme.venue.congress.id} programme={programme} />;
