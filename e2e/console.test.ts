@@ -223,7 +223,7 @@ test("a speaker's ticket links the faculty entry, which gets a photo and merges 
   );
 });
 
-test('a room renamed meanwhile is not overwritten unawares', async () => {
+test("a room's new name outlasts a reload that is called off, and someone else's isn't overwritten unawares", async () => {
   const { id } = await db
     .selectFrom('rooms')
     .select('id')
@@ -231,6 +231,11 @@ test('a room renamed meanwhile is not overwritten unawares', async () => {
   await shown('console-rooms').click();
   await button('Hall A').click();
   await field('Name').fill('Mozart');
+  const [warning] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.evaluate('setTimeout(() => location.reload())'),
+  ]);
+  await warning.dismiss();
   await organizer.call('saveRoom', {
     params: { congressId },
     body: { id, name: 'Haydn' },

@@ -29,7 +29,7 @@ export async function layoutFaults(page: Page, language: Language) {
 
 async function seriousViolations(page: Page, options: axe.RunOptions) {
   const violations = await page.evaluate<axe.Result[]>(
-    `axe.run(${JSON.stringify({ ...options, resultTypes: ['violations'] })}).then(results => results.violations)`,
+    `axe.run(document.querySelector('[role=dialog]') ?? document, ${JSON.stringify({ ...options, resultTypes: ['violations'] })}).then(results => results.violations)`,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -27,6 +27,13 @@ export const shown = (page: Page, testId: string) =>
 const type = (testId: string, text: string) => (page: Page) =>
   shown(page, testId).fill(text);
 
+/** The app syncs whenever the browser reports a connection. */
+const sync = (page: Page) =>
+  page.evaluate("dispatchEvent(new Event('online'))");
+
+const offline = (isOffline: boolean) => (page: Page) =>
+  page.context().setOffline(isOffline);
+
 const upload = (sheet: string) => async (page: Page) => {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -100,7 +107,11 @@ const speakerStops = (world: World): Stop[] => [
   { route: 'Session', view: 'posters', params: { id: world.posters.id } },
   { route: 'Session', view: 'talk', params: { id: world.lecture.id } },
   { route: 'Speaker', params: { id: world.lecture.speakerIds[0] } },
-  { route: 'Changes', steps: [world.moveStarredSession], shows: 'change-row' },
+  {
+    route: 'Changes',
+    steps: [world.moveStarredSession, sync],
+    shows: 'change-row',
+  },
   { route: 'Settings' },
   { route: 'Settings', sheet: 'confirm', steps: ['sign-out'] },
   { route: 'EditProfile', view: 'speaker' },
@@ -153,6 +164,26 @@ const speakerStops = (world: World): Stop[] => [
   { route: 'CongressPicker', shows: 'congress-row' },
 ];
 
+/** Someone who has done nothing yet, and for whom things go wrong. */
+const attendeeStops = (world: World): Stop[] => [
+  tab('agenda', { view: 'empty agenda' }),
+  tab('chats', { view: 'no chats' }),
+  tab('programme', {
+    view: 'offline',
+    steps: [offline(true), sync],
+    shows: 'sync-failure',
+  }),
+  tab('programme', {
+    view: 'revoked',
+    steps: [
+      world.revokeAttendee,
+      offline(false),
+      page => shown(page, 'programme-search').waitFor({ state: 'detached' }),
+    ],
+  }),
+  { route: 'Ticket', view: 'revoked' },
+];
+
 const organizerStops = ({ session, lecture, pin }: World): Stop[] => [
   { route: 'Console' },
   { route: 'CreateCongress' },
@@ -202,6 +233,7 @@ export const itinerary = (
 ): [Visitor, Stop[]][] => [
   ['newcomer', newcomerStops(codeFor)],
   ['speaker', speakerStops(world)],
+  ['attendee', attendeeStops(world)],
   ['exhibitor', [{ route: 'EditProfile', view: 'exhibitor' }]],
   ['organizer', organizerStops(world)],
 ];

@@ -1,4 +1,6 @@
-import { addDays, HOUR, MINUTE, toIso } from '@congress/core/time/zone';
+import { compareText } from '@congress/core/collections';
+import type { SessionFields } from '@congress/core/console/fields';
+import { addDays, HOUR, toIso } from '@congress/core/time/zone';
 import { readKnowledge } from '../../server/src/assistant/knowledge';
 import { DEMO_ACCOUNTS } from '../../server/src/demo/accounts';
 import { seedDemoCongress } from '../../server/src/demo/seedDemoCongress';
@@ -7,7 +9,6 @@ import type {
   TestServer,
   TestUser,
 } from '../../server/test/support/testServer';
-import { moveSessions } from '../offline/moveSessions';
 
 const LONG_NAME = 'Maximiliane Hohenberg-Wittelsbach de la Cruz y Villanueva';
 const LONG_AFFILIATION =
@@ -54,15 +55,18 @@ export async function seedWorld(server: TestServer, size: SizeName) {
   });
   const nuisance = await server.member(congressId, 'nuisance@example.org');
 
+  // In the order of their codes, since ids, which break the programme's ties, differ in each run.
+  const sessions = programme.sessions.toSorted(
+    (a, b) => a.startsAt - b.startsAt || compareText(a.code!, b.code!),
+  );
   const ofType = (type: string) =>
-    programme.sessions.filter(session => session.type === type);
+    sessions.filter(session => session.type === type);
   const [keynote] = ofType('plenary');
   const [posters] = ofType('poster');
-  const [session, rival] = programme.sessions.filter(
-    (each, _index, all) =>
-      all.filter(other => other.startsAt === each.startsAt).length > 1,
+  const [session, rival] = sessions.filter(
+    each => each.startsAt === sessions[0]!.startsAt,
   );
-  const evening = programme.sessions.findLast(
+  const evening = sessions.findLast(
     each => each.startsAt < session!.startsAt + 12 * HOUR,
   )!;
   const [lecture] = programme.talksBySession.get(keynote!.id)!;
@@ -94,13 +98,16 @@ export async function seedWorld(server: TestServer, size: SizeName) {
   });
   await chat(congressId, peer, speaker);
 
-  const doubleBooked = await organizer.call('getSessionFields', {
-    params: { congressId, id: rival!.id },
-  });
-  await organizer.call('saveSession', {
-    params,
-    body: { ...doubleBooked, roomId: session!.roomId },
-  });
+  async function edit(id: string, changes: Partial<SessionFields>) {
+    const read = await organizer.call('getSessionFields', {
+      params: { congressId, id },
+    });
+    await organizer.call('saveSession', {
+      params,
+      body: { ...read, ...changes },
+    });
+  }
+  await edit(rival!.id, { roomId: session!.roomId! });
 
   return {
     congressId,
@@ -110,7 +117,16 @@ export async function seedWorld(server: TestServer, size: SizeName) {
     lecture: lecture!,
     poster: poster!,
     pin: programme.venue.pins.find(pin => pin.roomId === session!.roomId)!,
+    async revokeAttendee() {
+      const { tickets } = await organizer.call('listTickets', {
+        params,
+        query: { q: DEMO_ACCOUNTS.attendee.email },
+      });
+      await organizer.call('revokeTicket', {
+        params: { congressId, id: tickets[0]!.id },
+      });
+    },
     moveStarredSession: () =>
-      moveSessions(server, congressId, [evening.id], 15 * MINUTE),
+      edit(evening.id, { start: '19:00', end: '20:30' }),
   };
 }

@@ -14,7 +14,8 @@ import { checkUnchanged } from './conflicts';
 
 const NEAR_DAYS = 31;
 
-function checkZone({ timezone }: CongressFields) {
+/** The zone's name in its usual capitals, since attendees see it. */
+function checkedZone(timezone: string) {
   if (!isZone(timezone)) {
     throw new Refusal(
       'unknown_zone',
@@ -22,6 +23,12 @@ function checkZone({ timezone }: CongressFields) {
       { timezone },
     );
   }
+  const typed = timezone.toLowerCase();
+  return (
+    Intl.supportedValuesOf('timeZone').find(
+      name => name.toLowerCase() === typed,
+    ) ?? timezone
+  );
 }
 
 /** A slip in a session's month or year would stretch the congress that far. */
@@ -86,7 +93,6 @@ export async function createCongress(
   userId: string,
   { name, startDate, endDate, timezone }: CongressForm,
 ) {
-  const fields = { name, startDate, endDate, timezone };
   const { email, canCreateCongress } = await readProfile(context, userId);
   if (!canCreateCongress) {
     throw new Refusal(
@@ -94,7 +100,7 @@ export async function createCongress(
       'Only an address in ORGANIZER_EMAILS may create a congress.',
     );
   }
-  checkZone(fields);
+  const fields = { name, startDate, endDate, timezone: checkedZone(timezone) };
   return context.write(async transaction => {
     const congressId = await insertCongress(transaction, fields);
     await publishProgramme(transaction, congressId, 'all');
@@ -111,12 +117,12 @@ export async function createCongress(
 export const updateCongress = (
   context: Context,
   congressId: string,
-  { was, ...fields }: CongressForm,
+  { was, ...typed }: CongressForm,
 ) =>
   editProgramme(context, congressId, async ({ db }) => {
     const old = await findCongress(db, congressId);
     checkUnchanged(was, old);
-    checkZone(fields);
+    const fields = { ...typed, timezone: checkedZone(typed.timezone) };
     const needed = await coveringDates(db, congressId, fields);
     if (
       needed.startDate !== fields.startDate ||

@@ -18,11 +18,14 @@ test('only a listed address creates a congress, and becomes its organizer', asyn
     olga.call('createCongress', { body: { ...body, timezone: 'Vienna' } }),
     { code: 'unknown_zone' },
   );
-  const { id } = await olga.call('createCongress', { body });
+  const { id } = await olga.call('createCongress', {
+    body: { ...body, timezone: 'europe/vienna' },
+  });
   const { congresses } = await olga.call('listCongresses');
-  assert.equal(
-    congresses.find(each => each.id === id)?.ticket.role,
-    'organizer',
+  const created = congresses.find(each => each.id === id);
+  assert.deepEqual(
+    [created?.ticket.role, created?.timezone],
+    ['organizer', 'Europe/Vienna'],
   );
 });
 
