@@ -38,10 +38,10 @@ test('with only starts, a session lasts until the next in its room or a break, a
 test('talks with only starts follow each other within their session', async () => {
   const { sessions } = await read(
     lines(
-      'Session,Time,Title',
-      'Diet,09:00,Fats',
-      'Diet,09:20,Salt',
-      'Coffee,09:45,',
+      'Session,Start,End,Title',
+      'Diet,09:00,,Fats',
+      'Diet,09:20,,Salt',
+      'Coffee,09:45,,',
     ),
     UTC,
   );

@@ -125,8 +125,7 @@ function readTable(table: Table, timezone: string, reading: Reading) {
     const slot = slotOf(cells, byTalk ? 'talk' : 'session');
     return { place, cells, byTalk, slot };
   });
-  const isEndAssumed =
-    !headerOf('end') && !headerOf('duration') && assumeEnds(slotted, problems);
+  const isEndAssumed = assumeEnds(slotted, problems);
 
   const mayHoldEnds = isEndAssumed && unknownTimeColumn(table, reading);
   if (mayHoldEnds) {
