@@ -58,7 +58,11 @@ test('a sheet that lost its end column changes no length', async () => {
     UTC,
   );
   const report = await congress.again(
-    lines('Title,Start', 'Valves,09:00', 'Stents,11:30'),
+    lines(
+      'Title,Start,Changed',
+      'Valves,09:00,2025-01-31 16:05',
+      'Stents,11:30,2025-02-03 08:40',
+    ),
   );
   assert.equal(report.moved, 1);
   assert.deepEqual(spans(await congress.sessions()), [

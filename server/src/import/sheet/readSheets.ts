@@ -17,6 +17,7 @@ import {
   fillDates,
   fillSessions,
   placeOf,
+  type Cells,
   type SheetRow,
 } from './rows';
 import { slotReader } from './slots';
@@ -31,6 +32,8 @@ export interface Sheet {
 }
 
 type Table = Sheet & ReturnType<typeof findHeader>;
+
+const SAMPLE_ROWS = 20;
 
 const CALLED_OFF =
   /^(?:cancel|withdrawn|rejected|declined|deleted|annul|retire|refuse|abgesagt|entfallt|storniert|zuruckgezogen|abgelehnt|anulad|retirad|rechazad)/;
@@ -97,16 +100,27 @@ function tableRows(
   );
 }
 
-/** The header of a column of clock times that has no field, unless the organizer left it out. */
-const unknownTimeColumn = ({ columns, rows }: Table, reading: Reading) =>
-  columns.find(
+/** The header of an unknown column whose clock times would do as the ends of the first rows. */
+function likelyEndColumn(
+  { columns, rows: written }: Table,
+  rows: SheetRow[],
+  slotOf: ReturnType<typeof slotReader>,
+  reading: Reading,
+) {
+  const sample = rows.slice(0, SAMPLE_ROWS).map(({ place, cells }) => ({
+    cells,
+    raw: written.find(row => row.number === place.row)?.cells ?? [],
+  }));
+  const endsRow = (cells: Cells, end = '') =>
+    /\d[:h.]\d\d/.test(end) &&
+    !('fault' in slotOf({ ...cells, end }, 'session'));
+  return columns.find(
     (column, at) =>
       isUnknown(column, reading.columns) &&
-      rows.filter(row =>
-        /\d[:h.][0-5]\d\b/.test(row.cells[at]?.slice(0, 30) ?? ''),
-      ).length >
-        rows.length / 3,
+      sample.filter(({ cells, raw }) => endsRow(cells, raw[at])).length >
+        sample.length / 2,
   )?.header;
+}
 
 function readTable(table: Table, timezone: string, reading: Reading) {
   const { problems } = reading;
@@ -127,7 +141,8 @@ function readTable(table: Table, timezone: string, reading: Reading) {
   });
   const isEndAssumed = assumeEnds(slotted, problems);
 
-  const mayHoldEnds = isEndAssumed && unknownTimeColumn(table, reading);
+  const mayHoldEnds =
+    isEndAssumed && likelyEndColumn(table, rows, slotOf, reading);
   if (mayHoldEnds) {
     throw columnRefusal(
       `No column is known to hold the sessions' end times. If "${mayHoldEnds}" doesn't, leave it out with --column ignore=HEADER.`,
