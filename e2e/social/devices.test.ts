@@ -12,7 +12,10 @@ import {
   selectUnsent,
   sendMessage,
 } from '../../app/src/shared/redux/social/chatActions';
-import { chatShown } from '../../app/src/shared/redux/social/chatOnScreen';
+import {
+  chatLeft,
+  chatShown,
+} from '../../app/src/shared/redux/social/chatOnScreen';
 import { selectChats } from '../../app/src/shared/redux/social/chats';
 import {
   actOnMeeting,
@@ -152,7 +155,7 @@ test('acceptance 7: a message is pushed unless its conversation is on screen', a
   ben.device.dispatch(chatShown(ana.user.id));
   await ana.say(ben, 'watched');
   await eventually(() => ben.chats().length);
-  ben.device.dispatch(chatShown(null));
+  ben.device.dispatch(chatLeft(ana.user.id));
   await ana.say(ben, 'hello');
   assert.equal((await ben.notified('Ana')).body, 'hello');
 });
@@ -346,7 +349,7 @@ test("more chats and announcements than a phone's storage takes leave the latest
   await eventually(() => titles().length > 0);
   await device.open(id);
 
-  const { chats: synced } = device.state();
+  const { byId } = device.state().chats;
   let requests = 0;
   device.faults.request = (config, send) => {
     requests += Number(config.url!.endsWith('/messages'));
@@ -354,7 +357,10 @@ test("more chats and announcements than a phone's storage takes leave the latest
   };
   await device.sync();
   assert.equal(requests, 0);
-  assert.equal(device.state().chats, synced);
+  assert.ok(
+    device.state().chats.byId === byId,
+    'Unchanged chats stay as they are.',
+  );
   assert.deepEqual(
     device.services.notifications.shown.map(each => each.title),
     ['News 1000'],

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import type { Locator, Page } from 'playwright-core';
 import { DAY, toIso } from '@congress/core/time/zone';
+import { postAnnouncement } from '../../server/src/announcements/announcements';
 import { editProgramme } from '../../server/src/bundle/publish';
 import { memberOf } from '../../server/src/chat/conversations';
 import { storeMessage } from '../../server/src/chat/messages';
@@ -97,13 +98,18 @@ const sees = (within: Page | Locator, text: string | RegExp) =>
   visible(within.getByText(text)).first().waitFor();
 const back = (page: Page) => visible(page.getByTestId('back')).click();
 
-async function goHome(page: Page) {
-  while (!(await page.getByTestId('tab-people').isVisible())) {
-    await visible(page.getByTestId('back'))
-      .click({ timeout: 2000 })
-      .catch(() => {});
-  }
-}
+const goHome = (page: Page) =>
+  eventually(
+    async () => {
+      const isHome = await page.getByTestId('tab-people').isVisible();
+      if (!isHome) {
+        await back(page);
+      }
+      return isHome;
+    },
+    'Home',
+    60_000,
+  );
 
 async function openTab(page: Page, name: string) {
   await goHome(page);
@@ -190,13 +196,14 @@ test('a member sets a photo, a booth and their faculty entry', async () => {
     .waitFor({ state: 'attached' });
 });
 
-test('a meeting request sent again after a lost reply arrives once, and an overlap needs confirming', async () => {
+test('acceptance 5: a request sent again after a lost reply arrives once and joins both agendas, and an overlap needs confirming', async () => {
   const { page } = ana;
   await openBensProfile();
   await press(page, 'Request meeting');
   await page.getByRole('radio', { name: '14:00' }).click();
   await page.getByRole('radio', { name: '14:15' }).click();
-  await press(page, 'Booth: E12');
+  await press(page, 'Choose a booth');
+  await page.getByTestId('booth-row').click();
   await page.route(
     '**/meetings',
     route => route.fetch().then(() => route.abort()),
@@ -225,6 +232,13 @@ test('a meeting request sent again after a lost reply arrives once, and an overl
   await open(page, 'Meetings');
   await page.getByTestId('meetings-outgoing').click();
   await sees(page, 'Meeting cancelled');
+  for (const [side, name] of [
+    [ana, 'Ben Müller'],
+    [ben, 'Ana Ruiz'],
+  ] as const) {
+    await openTab(side.page, 'agenda');
+    await sees(side.page.getByTestId('agenda-row'), `Meeting with ${name}`);
+  }
 });
 
 test("the day's 21st meeting request shows the limit and keeps what was typed", async () => {
@@ -238,10 +252,10 @@ test("the day's 21st meeting request shows the limit and keeps what was typed", 
   );
   await openBensProfile();
   await press(page, 'Request meeting');
-  await page.getByLabel('Place or booth').fill('Foyer');
+  await press(page, 'Booth: E12');
   await press(page, 'Send request');
   await sees(page, "You have sent today's 20 meeting requests.");
-  assert.equal(await page.getByLabel('Place or booth').inputValue(), 'Foyer');
+  assert.equal(await page.getByLabel('Place or booth').inputValue(), 'E12');
   await back(page);
   await page.getByTestId('confirm').click();
 });
@@ -267,6 +281,16 @@ test('acceptance 8: a first message written offline shows Sending, then Sent, th
     /^ <b>hello<\/b> /,
   );
   await sees(message, 'Read');
+});
+
+test('acceptance 7: a message shows in the open conversation of the other side', async () => {
+  await openBensProfile();
+  await press(ana.page, 'Message');
+  await write(ana.page, 'Are you there?');
+  await openTab(ben.page, 'chats');
+  await ben.page.getByTestId('chat-row').click();
+  await write(ben.page, 'I am');
+  await sees(ana.page.getByTestId('message'), 'I am');
 });
 
 test('a block hides the chat and fails a message, which goes through after the block is lifted', async () => {
@@ -321,7 +345,7 @@ test('a long conversation opens at its end and loads earlier messages', async ()
   assert.equal(await page.getByText('Earlier messages').count(), 0);
 });
 
-test('an announcement is published, unread until opened, reworded and deleted', async () => {
+test('acceptance 12: an announcement is published, unread until opened, reworded and deleted', async () => {
   const { page } = ana;
   await open(ben.page, 'InfoCenter');
   await open(page, 'Console');
@@ -343,4 +367,25 @@ test('an announcement is published, unread until opened, reworded and deleted', 
   await press(published, 'Delete');
   await page.getByTestId('confirm').click();
   await sees(ben.page, 'No announcements yet');
+});
+
+test('announcements for which the device has no room are fetched on request', async () => {
+  await app.server.context.write(async transaction => {
+    for (let count = 0; count < 16; count++) {
+      await postAnnouncement(
+        { ...transaction, now: transaction.now + count },
+        congressId,
+        {
+          title: `News ${count}`,
+          // Stored as JSON, each of these takes six characters.
+          body: 'Text'.padEnd(5000, '\u0001'),
+        },
+      );
+    }
+  });
+  const { page } = ana;
+  await sees(page, 'News 15');
+  assert.equal(await page.getByText('News 0').count(), 0);
+  await press(page, 'Earlier announcements');
+  await sees(page, 'News 0');
 });

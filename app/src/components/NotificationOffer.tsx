@@ -15,6 +15,7 @@ export function NotificationOffer() {
   );
   return isUnasked ? (
     <Banner
+      inset
       message={t('people.alertsOffer')}
       action={{
         label: t('people.alertsAllow'),

@@ -16,5 +16,5 @@ export function PersonAvatar({
   const { uri } = useFile(
     id ? { id, path: `/congresses/${congressId}/photos/${id}` } : null,
   );
-  return <Avatar name={person?.name ?? ''} uri={uri} size={size} />;
+  return <Avatar name={person?.name ?? '?'} uri={uri} size={size} />;
 }

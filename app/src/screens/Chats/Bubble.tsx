@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IMessage } from 'react-native-gifted-chat';
@@ -58,11 +59,13 @@ function Refusal({ unsent }: { unsent: Unsent }) {
   );
 }
 
-export function Bubble({
-  line: { text, createdAt, state, unsent },
-}: {
-  line: Line;
-}) {
+/** The list draws every line again for each new one, so an unchanged bubble must cost nothing. */
+export const Bubble = memo(function Message({
+  text,
+  createdAt,
+  state,
+  unsent,
+}: Pick<Line, 'text' | 'createdAt' | 'state' | 'unsent'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sentTime = useSentTime();
@@ -90,7 +93,7 @@ export function Bubble({
       {unsent?.failure && <Refusal unsent={unsent} />}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   bubble: {

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { groupBy } from '@congress/core/collections';
 import { ChatIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
-import { NotificationOffer } from '../../components/NotificationOffer';
 import { SyncedList } from '../../components/SyncedList';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectOpenCongressId } from '../../shared/redux/social/badges';
@@ -50,24 +49,25 @@ function useSummaries(): ChatSummary[] {
 export default function ChatsTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isKnown = useAppSelector(
+    state => selectOpenCongressId(state) in state.chats.syncedCongresses,
+  );
   return (
-    <>
-      <NotificationOffer />
-      <SyncedList
-        data={useSummaries()}
-        renderItem={({ item }) => <ChatRow chat={item} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={ChatIcon}
-            title={t('chats.none')}
-            message={t('chats.noneHint')}
-            action={{
-              label: t('chats.find'),
-              onPress: () => navigation.navigate('Home', { tab: 'people' }),
-            }}
-          />
-        }
-      />
-    </>
+    <SyncedList
+      isKnown={isKnown}
+      data={useSummaries()}
+      renderItem={({ item }) => <ChatRow chat={item} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={ChatIcon}
+          title={t('chats.none')}
+          message={t('chats.noneHint')}
+          action={{
+            label: t('chats.find'),
+            onPress: () => navigation.navigate('Home', { tab: 'people' }),
+          }}
+        />
+      }
+    />
   );
 }

@@ -31,9 +31,11 @@ import { useHistory, useReading } from './useConversation';
 const ME = { _id: 'me' };
 const THEM = { _id: 'them' };
 const nothing = () => null;
-const renderMessage = ({ currentMessage }: { currentMessage: Line }) => (
-  <Bubble line={currentMessage} />
-);
+const renderMessage = ({
+  currentMessage: { text, createdAt, state, unsent },
+}: {
+  currentMessage: Line;
+}) => <Bubble {...{ text, createdAt, state, unsent }} />;
 
 /** Newest first, as the list wants them. */
 function linesOf(
@@ -116,6 +118,7 @@ function Conversation({ personId }: { personId: string }) {
           // The library's types name the list's component here, but it hands over the instance.
           messagesContainerRef={list as never}
           renderMessage={renderMessage}
+          listProps={{ windowSize: 5 }}
           renderDay={nothing}
           isDayAnimationEnabled={false}
           // Its own toolbar trims what it sends.

@@ -6,7 +6,7 @@ import { api } from '../../shared/redux/appStore';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { mergeMessages, type Chat } from '../../shared/redux/social/chat';
 import { markRead } from '../../shared/redux/social/chatActions';
-import { chatShown } from '../../shared/redux/social/chatOnScreen';
+import { chatLeft, chatShown } from '../../shared/redux/social/chatOnScreen';
 import { selectOffline } from '../../shared/redux/sync';
 import { useInForeground } from '../../shared/utils/useInForeground';
 
@@ -17,7 +17,7 @@ export function useReading(personId: string, chat: Chat | undefined) {
   useEffect(() => {
     if (isReading) {
       dispatch(chatShown(personId));
-      return () => void dispatch(chatShown(null));
+      return () => void dispatch(chatLeft(personId));
     }
   }, [dispatch, isReading, personId]);
   useEffect(() => {

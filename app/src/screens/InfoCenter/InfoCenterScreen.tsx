@@ -5,7 +5,6 @@ import { InfoIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { NotificationOffer } from '../../components/NotificationOffer';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { SyncedList } from '../../components/SyncedList';
@@ -53,7 +52,7 @@ export default function InfoCenterScreen({
 }: ScreenProps<'InfoCenter'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { announcements, footer } = useAnnouncements();
+  const { announcements, isKnown, footer } = useAnnouncements();
   const openId = route.params?.id;
   useEffect(() => {
     if (openId) {
@@ -63,8 +62,8 @@ export default function InfoCenterScreen({
   return (
     <Screen title={t('menu.InfoCenter')}>
       <SyncBanner />
-      <NotificationOffer />
       <SyncedList
+        isKnown={isKnown}
         data={announcements}
         renderItem={({ item }) => (
           <Item

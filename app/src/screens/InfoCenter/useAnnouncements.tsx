@@ -21,6 +21,9 @@ export function useAnnouncements() {
   const droppedUpTo = useAppSelector(state =>
     selectDroppedUpTo(state, congressId),
   );
+  const isKnown = useAppSelector(
+    state => congressId in state.announcements.byCongress,
+  );
   const all = useQuery({
     queryKey: ['announcements', congressId],
     queryFn: () => api.call('listAnnouncements', { params: { congressId } }),
@@ -33,6 +36,7 @@ export function useAnnouncements() {
     .map(each => ({ ...each, unread: false }));
   return {
     announcements: inReadingOrder([...stored, ...earlier]),
+    isKnown,
     refetchEarlier: () => all.data && all.refetch(),
     footer:
       droppedUpTo && !all.data ? (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeetingIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
-import { NotificationOffer } from '../../components/NotificationOffer';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { SyncedList } from '../../components/SyncedList';
@@ -43,6 +42,9 @@ function Lists({ askedId }: { askedId: string | undefined }) {
   const meetings = useAppSelector(state =>
     selectMeetings(state, congressId),
   ).filter(meeting => meeting.endsAt > now);
+  const isKnown = useAppSelector(
+    state => congressId in state.meetings.byCongress,
+  );
   const [list, setList] = useState(() => firstList(meetings, askedId));
   const shown = meetings.filter(meeting => listOf(meeting) === list);
   return (
@@ -57,6 +59,7 @@ function Lists({ askedId }: { askedId: string | undefined }) {
         }))}
       />
       <SyncedList
+        isKnown={isKnown}
         key={list}
         data={[...shown.filter(isOpen), ...shown.filter(each => !isOpen(each))]}
         renderItem={({ item }) => <MeetingCard meeting={item} />}
@@ -78,7 +81,6 @@ export default function MeetingsScreen({ route }: ScreenProps<'Meetings'>) {
   return (
     <Screen title={t('menu.Meetings')}>
       <SyncBanner />
-      <NotificationOffer />
       <Lists key={askedId} askedId={askedId} />
     </Screen>
   );

@@ -27,6 +27,7 @@ function BlockedPerson({ person }: { person: Person }) {
           kind="secondary"
           label={t('people.unblock')}
           busy={action.isPending}
+          style={styles.button}
           onPress={() => action.mutate('unblockPerson')}
         />
       </View>
@@ -66,5 +67,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  button: { maxWidth: '100%' },
   name: { flex: 1, minWidth: '40%' },
 });

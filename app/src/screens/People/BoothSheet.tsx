@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { compareText } from '@congress/core/collections';
 import type { Pin, Venue } from '@congress/core/programme/model';
 import { nameKey } from '@congress/core/text/fold';
+import { naturalKey } from '@congress/core/text/naturalKey';
 import { MapIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
@@ -22,9 +24,9 @@ interface Props {
 export function BoothSheet({ venue, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const found = boothsOf(venue).filter(booth =>
-    nameKey(booth.label).includes(nameKey(typed)),
-  );
+  const found = boothsOf(venue)
+    .filter(booth => nameKey(booth.label).includes(nameKey(typed)))
+    .sort((a, b) => compareText(naturalKey(a.label), naturalKey(b.label)));
   return (
     <Sheet title={t('people.chooseBooth')} onClose={onClose}>
       <SearchField

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import type { Person } from '@congress/core/contract/people';
 import { ROLES, type Role } from '@congress/core/people';
 import { SOCIAL_LIMITS } from '@congress/core/social/limits';
 import { ForwardIcon, PeopleIcon } from '../../assets/icons';
@@ -20,6 +20,12 @@ import { useConnections, usePeopleSearch } from '../../shared/utils/usePeople';
 import { spacing } from '../../styles/spacing';
 import { useColors } from '../../styles/theme';
 import { PersonRow } from './PersonRow';
+
+const renderPerson = ({ item }: { item: Person }) => (
+  <View style={styles.inset}>
+    <PersonRow person={item} />
+  </View>
+);
 
 function ConnectionsRow() {
   const { t } = useTranslation();
@@ -45,65 +51,32 @@ function ConnectionsRow() {
   );
 }
 
-function Results({ q, role }: { q: string; role: Role | undefined }) {
+function Footer({ search }: { search: ReturnType<typeof usePeopleSearch> }) {
   const { t } = useTranslation();
-  const search = usePeopleSearch(q, role);
-  const people = search.data?.pages.flatMap(page => page.people) ?? [];
-  if (people.length === 0) {
-    return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fill}
-      >
-        <QueryState query={search}>
-          {() => (
-            <EmptyState
-              icon={PeopleIcon}
-              title={t('people.none')}
-              message={t('people.noneHint')}
-            />
-          )}
-        </QueryState>
-      </ScrollView>
-    );
+  if (search.isFetchingNextPage) {
+    return <Loading />;
   }
   const retry = () =>
     search.isFetchNextPageError ? search.fetchNextPage() : search.refetch();
-  return (
-    <FlashList
-      key={`${role}/${q}`}
-      data={people}
-      keyExtractor={person => person.id}
-      renderItem={({ item }) => <PersonRow person={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() =>
-        search.hasNextPage && !search.isFetching && search.fetchNextPage()
-      }
-      onEndReachedThreshold={1}
-      refreshing={false}
-      onRefresh={search.refetch}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.inset}
-      ListFooterComponent={
-        search.isFetchingNextPage ? (
-          <Loading />
-        ) : search.error ? (
-          <Banner
-            inset
-            tone="danger"
-            message={describeError(t, search.error)}
-            action={{ label: t('common.retry'), onPress: retry }}
-          />
-        ) : null
-      }
+  return search.error && search.data ? (
+    <Banner
+      tone="danger"
+      message={describeError(t, search.error)}
+      action={{ label: t('common.retry'), onPress: retry }}
     />
-  );
+  ) : null;
 }
 
 export default function ParticipantsTab() {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [role, setRole] = useState<Role>();
+  const search = usePeopleSearch(q, role);
+  const list = useRef<FlatList>(null);
+  function type(text: string) {
+    setQ(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
   return (
     <>
       <View style={[styles.inset, styles.head]}>
@@ -111,22 +84,54 @@ export default function ParticipantsTab() {
           testID="people-search"
           label={t('people.search')}
           value={q}
-          onChangeText={setQ}
+          onChangeText={type}
           maxLength={SOCIAL_LIMITS.searchLength}
         />
       </View>
-      <ChipRow>
-        {ROLES.map(each => (
-          <Chip
-            key={each}
-            label={t(`roles.${each}`)}
-            selected={each === role}
-            onPress={() => setRole(each === role ? undefined : each)}
-          />
-        ))}
-      </ChipRow>
-      <ConnectionsRow />
-      <Results q={q} role={role} />
+      <FlatList
+        ref={list}
+        data={search.data?.pages.flatMap(page => page.people)}
+        renderItem={renderPerson}
+        windowSize={5}
+        onEndReached={() =>
+          search.hasNextPage &&
+          !search.isFetching &&
+          !search.isError &&
+          search.fetchNextPage()
+        }
+        refreshing={false}
+        onRefresh={search.refetch}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fill}
+        // These scroll away, or large text would leave the people no room.
+        ListHeaderComponent={
+          <>
+            <ChipRow>
+              {ROLES.map(each => (
+                <Chip
+                  key={each}
+                  label={t(`roles.${each}`)}
+                  selected={each === role}
+                  onPress={() => setRole(each === role ? undefined : each)}
+                />
+              ))}
+            </ChipRow>
+            <ConnectionsRow />
+          </>
+        }
+        ListFooterComponent={<Footer search={search} />}
+        ListEmptyComponent={
+          <QueryState query={search}>
+            {() => (
+              <EmptyState
+                icon={PeopleIcon}
+                title={t('people.none')}
+                message={t('people.noneHint')}
+              />
+            )}
+          </QueryState>
+        }
+      />
     </>
   );
 }
