@@ -81,7 +81,7 @@ export async function openContext(
     work: (transaction: Transaction) => Promise<Result>,
   ) {
     const emitted: AddressedEvent[] = [];
-    const result = await connection.writer.transaction().execute(async db => {
+    const result = await connection.transact(async db => {
       const outcome = await work({
         db,
         now: now(),

@@ -50,6 +50,36 @@ test('a prepared query takes new arguments each time, beside its constants', asy
   assert.deepEqual(await context.write(({ db }) => holders(db, '', '')), []);
 });
 
+test('of writes that arrive together a failed one is undone alone, and the rest are stored when answered', async () => {
+  const stored = (name: string) =>
+    context.db
+      .selectFrom('counters')
+      .select('name')
+      .where('name', 'like', name)
+      .orderBy('name')
+      .execute();
+  const outcomes = await Promise.allSettled(
+    ['test a', 'test refused', 'test b', 'events', 'test c'].map(async name => {
+      await context.write(async ({ db }) => {
+        const insert = (each: string) =>
+          db.insertInto('counters').values({ name: each, value: 0 }).execute();
+        await insert(`test before ${name}`);
+        await insert(name);
+        assert.notEqual(name, 'test refused');
+      });
+      return (await stored(name)).length;
+    }),
+  );
+  assert.deepEqual(
+    outcomes.map(each => (each.status === 'fulfilled' ? each.value : 'failed')),
+    [1, 'failed', 1, 'failed', 1],
+  );
+  assert.deepEqual(
+    (await stored('test before%')).map(row => row.name),
+    ['test before test a', 'test before test b', 'test before test c'],
+  );
+});
+
 test('a reply holds only the fields that the contract declares', async () => {
   const [congress] = (await ada.call('listCongresses')).congresses;
   assert.deepEqual(Object.keys(congress!.ticket).sort(), [

@@ -6,7 +6,7 @@ import { LIMITS } from '@congress/core/limits';
 import { MINUTE } from '@congress/core/time/zone';
 import { postAnnouncement } from '../src/announcements/announcements';
 import { times } from '../src/demo/random';
-import { MOST_SOCKETS_A_USER } from '../src/socket/hub';
+import { MOST_SOCKETS_A_USER, SENDS_A_TURN } from '../src/socket/hub';
 import { inWaves } from '../src/socket/waves';
 import { revokeTicket } from '../src/tickets/tickets';
 import { apiClient, eventually } from './support/client';
@@ -43,9 +43,11 @@ async function roundTrip(socket: Socket) {
 }
 
 test('announcements reach hundreds of sockets, each once and in order', async () => {
-  const users = await Promise.all(times(15, member));
+  const users = await Promise.all(
+    times(SENDS_A_TURN / MOST_SOCKETS_A_USER + 1, member),
+  );
   const sockets = await Promise.all(
-    users.flatMap(user => times(15, () => user.connect())),
+    users.flatMap(user => times(MOST_SOCKETS_A_USER, () => user.connect())),
   );
   await announce('First');
   await announce('Second');

@@ -20,6 +20,8 @@ export interface Connection {
   engine: Engine;
   reader: Db;
   writer: Db;
+  /** Does all of `work` or none of it, and resolves once that is on disk. */
+  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Tells other processes, once the transaction commits, that there are new events. */
   announce(transaction: Db): Promise<void>;
   onAnnouncement(listener: () => void): void;

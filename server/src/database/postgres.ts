@@ -37,7 +37,7 @@ export async function connectPostgres(
       .on('error', () => {})
       .on('connect', client => client.on('error', () => {}));
   }
-  const reader = kyselyOn(pools[0]);
+  const [reader, writer] = [kyselyOn(pools[0]), kyselyOn(pools[1])];
   await sql`select 1`.execute(reader).catch((error: NodeJS.ErrnoException) => {
     throw new Refusal(
       'invalid',
@@ -64,7 +64,8 @@ export async function connectPostgres(
   return {
     engine: 'postgres',
     reader,
-    writer: kyselyOn(pools[1]),
+    writer,
+    transact: work => writer.transaction().execute(work),
     async announce(transaction) {
       await sql.raw(`notify ${CHANNEL}`).execute(transaction);
     },

@@ -12,6 +12,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Connection, Tables } from './connection';
+import { groupCommits } from './groupCommit';
 
 export const SQLITE_FILE = 'congress.sqlite';
 const LOCK_WAIT_MS = 120_000;
@@ -75,10 +76,12 @@ export function connectSqlite(dataDir: string): Connection {
     writable.pragma(pragma);
   }
   const readable = new Database(path, { readonly: true });
+  const writer = kyselyOn(writable);
   return {
     engine: 'sqlite',
     reader: kyselyOn(readable),
-    writer: kyselyOn(writable),
+    writer,
+    transact: groupCommits(writer),
     // SQLite has no notifications; other processes find new events by polling.
     announce: async () => {},
     onAnnouncement: () => {},

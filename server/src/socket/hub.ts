@@ -20,7 +20,7 @@ export type Hub = ReturnType<typeof createHub>;
 
 /** One more takes the place of the oldest. */
 export const MOST_SOCKETS_A_USER = 20;
-const SENDS_A_TURN = 200;
+export const SENDS_A_TURN = 500;
 /** A device syncs when it hears of a new programme. Told all at once, most of a large congress would time out. */
 const SYNC_WAVES = { size: 500, pauseMs: SECOND };
 
