@@ -46,11 +46,7 @@ export function serveAppAssociations(
   { APPLE_APP_IDS, ANDROID_PACKAGE, ANDROID_CERT_SHA256 }: Settings,
 ) {
   const serve = (name: string, content: object) =>
-    fastify.get(
-      `/.well-known/${name}`,
-      { schema: { hide: true } },
-      async () => content,
-    );
+    fastify.get(`/.well-known/${name}`, async () => content);
   if (APPLE_APP_IDS.length > 0) {
     serve('apple-app-site-association', {
       webcredentials: { apps: APPLE_APP_IDS },
