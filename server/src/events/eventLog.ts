@@ -1,6 +1,7 @@
 import type { ServerEvent } from '@congress/core/contract/events';
 import type { Connection, Db } from '../database/connection';
 import { insertAll } from '../database/insertAll';
+import { prepared } from '../database/prepared';
 
 /** One user's devices, or every member of a congress. */
 export type Audience = { userId: string } | { congressId: string };
@@ -12,6 +13,23 @@ export interface AddressedEvent {
 
 const BATCH = 1000;
 
+const advanceCounter = prepared((db, count: number) =>
+  db
+    .updateTable('counters')
+    .set(row => ({ value: row('value', '+', count) }))
+    .where('name', '=', 'events')
+    .returning('value'),
+);
+
+const eventsAfter = prepared((db, seq: number) =>
+  db
+    .selectFrom('events')
+    .selectAll()
+    .where('seq', '>', seq)
+    .orderBy('seq')
+    .limit(BATCH),
+);
+
 /**
  * Must be a transaction's last step. The counter's row stays locked until the commit,
  * so events become visible in the order of their numbers and a follower skips none.
@@ -21,17 +39,13 @@ export async function appendEvents(
   events: AddressedEvent[],
   createdAt: number,
 ) {
-  const { value: last } = await db
-    .updateTable('counters')
-    .set(row => ({ value: row('value', '+', events.length) }))
-    .where('name', '=', 'events')
-    .returning('value')
-    .executeTakeFirstOrThrow();
+  const [counter] = await advanceCounter(db, events.length);
+  const first = counter!.value - events.length + 1;
   await insertAll(
     db,
     'events',
     events.map(({ audience, event }, index) => ({
-      seq: last - events.length + index + 1,
+      seq: first + index,
       userId: null,
       congressId: null,
       ...audience,
@@ -57,13 +71,7 @@ export async function openEventFeed({ reader }: Connection) {
   async function readNew() {
     waiting = undefined;
     for (let more = true; more;) {
-      const rows = await reader
-        .selectFrom('events')
-        .selectAll()
-        .where('seq', '>', seen)
-        .orderBy('seq')
-        .limit(BATCH)
-        .execute();
+      const rows = await eventsAfter(reader, seen);
       for (const { seq, userId, congressId, payload } of rows) {
         seen = seq;
         const audience = userId ? { userId } : { congressId: congressId ?? '' };

@@ -1,6 +1,7 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { EVERY_ID } from '../../bundle/readContent';
 import type { Db, Tables } from '../../database/connection';
+import { derivedId } from '../../derivedId';
 
 export const IMPORTED_TABLES = [
   'rooms',
@@ -55,10 +56,6 @@ export function idFor(
   name: string,
   taken: { has(id: string): boolean },
 ) {
-  const hex = hash('sha256', `${congressId} ${name}`);
-  const id = hex.replace(
-    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
-    '$1-$2-8$3-a$4-$5',
-  );
+  const id = derivedId(`${congressId} ${name}`);
   return taken.has(id) ? randomUUID() : id;
 }
