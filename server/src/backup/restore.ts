@@ -28,15 +28,21 @@ async function unpack(file: string, folder: string) {
   const unusable = (cause: string) =>
     new Refusal('invalid', `${file} isn't a whole backup: ${cause}.`);
   await mkdir(join(folder, UPLOADS_FOLDER));
-  await extract({
-    file,
-    cwd: folder,
-    strict: true,
-    preserveOwner: false,
-    filter: (_path, entry) => 'type' in entry && entry.type === 'File',
-  }).catch((error: Error) => {
-    throw 'syscall' in error ? error : unusable(error.message);
-  });
+  try {
+    extract({
+      file,
+      cwd: folder,
+      // Otherwise it goes on writing after it has failed, while the folder is being removed.
+      sync: true,
+      strict: true,
+      preserveOwner: false,
+      filter: (_path, entry) => 'type' in entry && entry.type === 'File',
+    });
+  } catch (error) {
+    throw error instanceof Error && !('syscall' in error)
+      ? unusable(error.message)
+      : error;
+  }
   if (!existsSync(join(folder, SQLITE_FILE))) {
     throw unusable('it holds no database');
   }
