@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { DAY, toIso } from '@congress/core/time/zone';
 import { postAnnouncement } from '../../server/src/announcements/announcements';
 import { editProgramme } from '../../server/src/bundle/publish';
@@ -15,7 +15,8 @@ import { eventually } from '../../server/test/support/client';
 import { REPOSITORY } from '../../server/test/support/programmes';
 import { seedCongress } from '../../server/test/support/seedCongress';
 import type { TestUser } from '../../server/test/support/testServer';
-import { goOffline, openFromMenu, startApp } from '../support/browser';
+import { goOffline, startApp } from '../support/browser';
+import { back, goHome, open, openTab, press, sees, write } from './pages';
 
 const PICTURE = join(REPOSITORY, 'app/public/icon-192.png');
 
@@ -90,36 +91,6 @@ before(async () => {
   )) as [Member, Member];
 });
 after(() => app.close());
-
-const visible = (locator: Locator) => locator.filter({ visible: true });
-const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true }).last().click();
-const sees = (within: Page | Locator, text: string | RegExp) =>
-  visible(within.getByText(text)).first().waitFor();
-const back = (page: Page) => visible(page.getByTestId('back')).click();
-
-const goHome = (page: Page) =>
-  eventually(
-    async () => {
-      const isHome = await page.getByTestId('tab-people').isVisible();
-      if (!isHome) {
-        await back(page);
-      }
-      return isHome;
-    },
-    'Home',
-    60_000,
-  );
-
-async function openTab(page: Page, name: string) {
-  await goHome(page);
-  await page.getByTestId(`tab-${name}`).click();
-}
-
-async function open(page: Page, route: string) {
-  await goHome(page);
-  await openFromMenu(page, route);
-}
 
 async function openBensProfile() {
   await openTab(ana.page, 'people');
@@ -259,12 +230,6 @@ test("the day's 21st meeting request shows the limit and keeps what was typed", 
   await back(page);
   await page.getByTestId('confirm').click();
 });
-
-async function write(page: Page, body: string) {
-  await page.getByTestId('message-input').fill(body);
-  await page.getByTestId('message-send').click();
-  return page.getByTestId('message').filter({ hasText: body.trim() });
-}
 
 test('acceptance 8: a first message written offline shows Sending, then Sent, then Read', async () => {
   await openBensProfile();
