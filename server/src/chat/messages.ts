@@ -3,6 +3,7 @@ import type { ServerEvent } from '@congress/core/contract/events';
 import { SOCIAL_LIMITS } from '@congress/core/social/limits';
 import type { Transaction } from '../context';
 import type { Db } from '../database/connection';
+import { prepared } from '../database/prepared';
 import {
   findContact,
   lockPeople,
@@ -36,6 +37,22 @@ export async function listMessages(
   };
 }
 
+const messagesSentAs = prepared(
+  (db, senderId: string, conversationId: string, clientId: string) =>
+    db
+      .selectFrom('messages')
+      .selectAll()
+      .where(where => where.and({ senderId, conversationId, clientId })),
+);
+
+const countMessage = prepared((db, conversationId: string) =>
+  db
+    .updateTable('conversations')
+    .set(row => ({ lastSeq: row('lastSeq', '+', 1) }))
+    .where('id', '=', conversationId)
+    .returning('lastSeq'),
+);
+
 /** Stores a message once, however often it is sent, and answers the sender's event for it. */
 export async function storeMessage(
   { db, now, emit }: Transaction,
@@ -49,26 +66,15 @@ export async function storeMessage(
   await lockPeople(db, userId, personId);
   const type = 'message.new';
 
-  const earlier = await db
-    .selectFrom('messages')
-    .selectAll()
-    .where(where => where.and({ senderId: userId, conversationId, clientId }))
-    .executeTakeFirst();
+  const [earlier] = await messagesSentAs(db, userId, conversationId, clientId);
   if (earlier) {
     const person = await readPerson(db, personId);
     const message = messageOf(earlier);
     return { event: { type, congressId, person, message }, repeated: true };
   }
 
-  const { lastSeq: seq } = found(
-    await db
-      .updateTable('conversations')
-      .set(row => ({ lastSeq: row('lastSeq', '+', 1) }))
-      .where('id', '=', conversationId)
-      .returning('lastSeq')
-      .executeTakeFirst(),
-    'conversation',
-  );
+  const [counted] = await countMessage(db, conversationId);
+  const seq = found(counted, 'conversation').lastSeq;
   const pair = { congressId, userId, personId };
   const person = await reach(db, pair, { ongoing: seq > 1 });
   const row = {
@@ -90,24 +96,32 @@ export async function storeMessage(
   return { event, repeated: false };
 }
 
+const lastSeqOf = prepared((db, conversationId: string) =>
+  db
+    .selectFrom('conversations')
+    .select('lastSeq')
+    .where('id', '=', conversationId),
+);
+
+const moveReadMark = prepared(
+  (db, conversationId: string, userId: string, upTo: number) =>
+    db
+      .updateTable('conversationMembers')
+      .set({ readUpTo: upTo })
+      .where(where => where.and({ conversationId, userId }))
+      .where('readUpTo', '<', upTo)
+      .returning('readUpTo'),
+);
+
 export async function markRead(
   { db, emit }: Transaction,
   { conversationId, congressId, userId, personId }: Member,
   wanted = Infinity,
 ) {
-  const { lastSeq } = await db
-    .selectFrom('conversations')
-    .select('lastSeq')
-    .where('id', '=', conversationId)
-    .executeTakeFirstOrThrow();
-  const upTo = Math.min(wanted, lastSeq);
-  const moved = await db
-    .updateTable('conversationMembers')
-    .set({ readUpTo: upTo })
-    .where(where => where.and({ conversationId, userId }))
-    .where('readUpTo', '<', upTo)
-    .executeTakeFirst();
-  if (moved.numUpdatedRows === 0n) {
+  const [conversation] = await lastSeqOf(db, conversationId);
+  const upTo = Math.min(wanted, found(conversation, 'conversation').lastSeq);
+  const [moved] = await moveReadMark(db, conversationId, userId, upTo);
+  if (!moved) {
     return;
   }
   const event = {

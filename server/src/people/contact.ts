@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Person } from '@congress/core/contract/people';
 import type { Db } from '../database/connection';
-import { Refusal } from '../refusal';
+import { prepared } from '../database/prepared';
+import { found, Refusal } from '../refusal';
 
 /** The signed-in user, and the member of a congress whom they are dealing with. */
 export interface Pair {
@@ -44,33 +45,42 @@ export const joinedPerson = (row: {
 export const otherThan = (userId: string, first: string, second: string) =>
   sql<string>`case when ${sql.ref(first)} = ${userId} then ${sql.ref(second)} else ${sql.ref(first)} end`;
 
-export const readPerson = (db: Db, userId: string) =>
-  db
-    .selectFrom('users')
-    .select(PERSON_COLUMNS)
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+const peopleWithId = prepared((db, userId: string) =>
+  db.selectFrom('users').select(PERSON_COLUMNS).where('id', '=', userId),
+);
+
+export const readPerson = async (db: Db, userId: string) =>
+  found((await peopleWithId(db, userId))[0], 'person');
+
+const contactRows = prepared(
+  (db, congressId: string, userId: string, personId: string) => {
+    const block = (from: string, to: string) =>
+      db
+        .selectFrom('blocks')
+        .select('blocks.userId')
+        .where('blocks.userId', '=', from)
+        .where('blocks.personId', '=', to);
+    return db
+      .selectFrom('users')
+      .innerJoin('tickets', 'tickets.userId', 'users.id')
+      .select([
+        ...PERSON_COLUMNS,
+        'visible',
+        block(userId, personId).as('block'),
+      ])
+      .where('users.id', '=', personId)
+      .where('tickets.congressId', '=', congressId)
+      .where('tickets.status', '!=', 'revoked')
+      .where(({ not, exists }) => not(exists(block(personId, userId))));
+  },
+);
 
 /** The person, if their ticket holds and they haven't blocked the user. */
 export async function findContact(
   db: Db,
   { congressId, userId, personId }: Pair,
 ) {
-  const block = (from: string, to: string) =>
-    db
-      .selectFrom('blocks')
-      .select('blocks.userId')
-      .where('blocks.userId', '=', from)
-      .where('blocks.personId', '=', to);
-  const row = await db
-    .selectFrom('users')
-    .innerJoin('tickets', 'tickets.userId', 'users.id')
-    .select([...PERSON_COLUMNS, 'visible', block(userId, personId).as('block')])
-    .where('users.id', '=', personId)
-    .where('tickets.congressId', '=', congressId)
-    .where('tickets.status', '!=', 'revoked')
-    .where(({ not, exists }) => not(exists(block(personId, userId))))
-    .executeTakeFirst();
+  const [row] = await contactRows(db, congressId, userId, personId);
   if (!row) {
     return undefined;
   }
@@ -99,13 +109,16 @@ export async function reach(db: Db, pair: Pair, { ongoing = false } = {}) {
 export const unreachable = () =>
   new Refusal('person_unreachable', "This person can't be reached.");
 
+const lockPerson = prepared((db, userId: string) =>
+  db
+    .updateTable('users')
+    .set(row => ({ createdAt: row.ref('createdAt') }))
+    .where('id', '=', userId),
+);
+
 /** Holds other changes between these people back until the transaction ends. A fixed order avoids deadlocks. */
 export async function lockPeople(db: Db, ...userIds: string[]) {
   for (const userId of userIds.sort()) {
-    await db
-      .updateTable('users')
-      .set(row => ({ createdAt: row.ref('createdAt') }))
-      .where('id', '=', userId)
-      .execute();
+    await lockPerson(db, userId);
   }
 }
