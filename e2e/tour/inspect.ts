@@ -29,7 +29,7 @@ export async function layoutFaults(page: Page, language: Language) {
 
 async function seriousViolations(page: Page, options: axe.RunOptions) {
   const violations = await page.evaluate<axe.Result[]>(
-    `axe.run(document.querySelector('[role=dialog]') ?? document, ${JSON.stringify({ ...options, resultTypes: ['violations'] })}).then(results => results.violations)`,
+    `axe.run(document.querySelector('[role=dialog]') ?? document, ${JSON.stringify({ ...options, resultTypes: ['violations'], selectors: false })}).then(results => results.violations)`,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -44,7 +44,10 @@ export async function axeFaults(page: Page) {
   if (!(await page.evaluate("'axe' in window"))) {
     await page.evaluate(axe.source);
   }
-  const inLight = await seriousViolations(page, {});
+  const inLight = await seriousViolations(page, {
+    // It is slow, and never serious.
+    rules: { region: { enabled: false } },
+  });
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.evaluate(settled());
   const inDark = await seriousViolations(page, { runOnly: 'color-contrast' });
