@@ -55,6 +55,7 @@ const DRAW_DISTANCE = 250;
 const FIRST_BATCH = { initialDrawBatchSize: 8 };
 // A browser would also take the list's return to its top for a drag.
 const ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
+const STICKY = { useNativeDriver: Platform.OS !== 'web' };
 const renderItem = ({ item }: { item: ListItem }) => <Item item={item} />;
 const kindOf = (item: ListItem) => item.kind;
 
@@ -105,6 +106,7 @@ export function EntryList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={ON_DRAG}
       stickyHeaderIndices={sticky}
+      stickyHeaderConfig={STICKY}
       drawDistance={isSettled || start.isScrolled ? DRAW_DISTANCE : 0}
       maxItemsInRecyclePool={1}
       overrideProps={FIRST_BATCH}
