@@ -7,6 +7,7 @@ import {
 } from '@congress/core/programme/parts';
 import { DAY, HOUR } from '@congress/core/time/zone';
 import { editProgramme, publishProgramme } from '../src/bundle/publish';
+import { readForExport } from '../src/export/exportProgramme';
 import { dropExpiredRows } from '../src/http/housekeeping';
 import { seedCongress } from './support/seedCongress';
 import { startTestServer } from './support/testServer';
@@ -114,4 +115,16 @@ test('a replaced part is kept for a day, and one that came back is kept for good
   server.advanceClock(-DAY - HOUR);
   assert.equal(await storedCount(), parts.length);
   await Promise.all(parts.map(download));
+});
+
+test('an export shows all of an edit that lands while it reads, or none of it', async () => {
+  const [{ sessions }] = await Promise.all([
+    readForExport(server.context.db, congressId),
+    editProgramme(server.context, congressId, async ({ db }, touched) => {
+      await db.updateTable('sessions').set({ track: 'Moved' }).execute();
+      touched.sessions.push(ids['Session 7']!);
+    }),
+  ]);
+  assert.equal(sessions.length, 300);
+  assert.equal(new Set(sessions.map(session => session.track)).size, 1);
 });

@@ -57,6 +57,12 @@ test('a stamp far in the future does not outlast a later change', async () => {
   assert.match(star.changedAt, /^2027-04-01/);
 });
 
+test('a stamp from before all time leaves the stars readable', async () => {
+  const user = await member();
+  await change(user, true, '0000-01-01T00:00:00+01:00');
+  assert.equal((await starsOf(user))[0]?.starred, true);
+});
+
 test('an unknown entry, a bad stamp and someone without a ticket are refused', async () => {
   const user = await member();
   await assert.rejects(change(user, true, at(1), randomUUID()), {

@@ -43,7 +43,8 @@ export const starFeature: Feature = ({ context, route, gate }) => {
     const { congressId } = found(entry, 'session or talk');
     await gate.admit(userId, congressId);
     return context.write(async ({ db, now, emit }) => {
-      const claimed = stamp ? Date.parse(stamp) : Infinity;
+      // With its offset, a stamp could lie before the year 0, which no reply can carry.
+      const claimed = stamp ? Math.max(0, Date.parse(stamp)) : Infinity;
       const key = { userId, congressId, itemId };
       // An upsert that changes nothing, for the row's lock. A new row loses to any change.
       const stored = fromRow(
