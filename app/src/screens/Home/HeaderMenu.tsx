@@ -54,16 +54,20 @@ export function HeaderMenu() {
       ? OPEN_WHEN_REVOKED.includes(route)
       : route !== 'Console' || ticket?.role === 'organizer',
   );
+  const waiting = entries.reduce(
+    (sum, [route]) => sum + (counts[route] ?? 0),
+    0,
+  );
   return (
     <>
       <IconButton
         testID="menu"
         icon={MenuIcon}
-        label={t('menu.title')}
+        label={t('menu.title') + (waiting > 0 ? ` (${waiting})` : '')}
         onPress={() => setOpen(true)}
       />
       <View style={styles.badge}>
-        <Badge count={meetings + info} />
+        <Badge count={waiting} />
       </View>
       {isOpen && (
         <Sheet title={t('menu.title')} onClose={() => setOpen(false)}>

@@ -64,7 +64,11 @@ export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>) {
       }
     >
       {congress?.ticket.status === 'revoked' ? (
-        <EmptyState icon={TicketIcon} title={t('errors.ticket_revoked')} />
+        <EmptyState
+          icon={TicketIcon}
+          title={t('errors.ticket_revoked')}
+          message={t('ticket.revokedHelp')}
+        />
       ) : (
         <>
           <SyncBanner />
