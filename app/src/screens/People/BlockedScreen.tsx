@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  button: { maxWidth: '100%' },
+  button: { maxWidth: '100%', marginLeft: 'auto' },
   name: { flex: 1, minWidth: '40%' },
 });

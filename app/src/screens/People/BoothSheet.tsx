@@ -4,11 +4,11 @@ import { compareText } from '@congress/core/collections';
 import type { Pin, Venue } from '@congress/core/programme/model';
 import { nameKey } from '@congress/core/text/fold';
 import { naturalKey } from '@congress/core/text/naturalKey';
-import { MapIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { PIN_ICONS } from '../../shared/utils/pinIcons';
 
 const MOST_SHOWN = 30;
 
@@ -38,7 +38,7 @@ export function BoothSheet({ venue, onChoose, onClose }: Props) {
         <ListRow
           key={booth.id}
           testID="booth-row"
-          icon={MapIcon}
+          icon={PIN_ICONS.booth}
           label={booth.label}
           detail={venue.levels.find(level => level.id === booth.levelId)?.name}
           onPress={() => {

@@ -8,6 +8,7 @@ import { SOCIAL_LIMITS } from '@congress/core/social/limits';
 import { ForwardIcon, PeopleIcon } from '../../assets/icons';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,9 +23,9 @@ import { useColors } from '../../styles/theme';
 import { PersonRow } from './PersonRow';
 
 const renderPerson = ({ item }: { item: Person }) => (
-  <View style={styles.inset}>
+  <Card style={styles.person}>
     <PersonRow person={item} />
-  </View>
+  </Card>
 );
 
 function ConnectionsRow() {
@@ -139,5 +140,11 @@ export default function ParticipantsTab() {
 const styles = StyleSheet.create({
   head: { paddingTop: spacing.md },
   inset: { paddingHorizontal: spacing.lg },
+  person: {
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   fill: { flexGrow: 1 },
 });
