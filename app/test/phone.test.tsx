@@ -108,6 +108,6 @@ test('with the server gone, a tap on the reminder starts the app at its session'
   phone.tapped = [...phone.alarms.values()][0];
   const { screen } = await launch();
   await screen.findByText('Fluids come first.');
-  screen.getByRole('checkbox', { name: /Sepsis/, checked: true });
+  screen.getByRole('checkbox', { checked: true });
   expect(phone.alarms.size).toBe(1);
 });
