@@ -276,7 +276,7 @@ test('an import asks for the order of day and month and for the first day, and t
   }
 
   await previewSheet(
-    'Session,Date,Start,End,Type\nGrafts,04/05/2099,09:00,10:00,Debate',
+    'Session,Date,Start,End,Type\nGrafts,04/05/2099,09:00,10:00,Debate\nPatches,04/06/2099,09:00,10:00,Lecture',
   );
   await page.getByRole('radio', { name: 'Day first' }).click();
   await page.getByText(/4 May/).waitFor();

@@ -8,6 +8,7 @@ import { PNG } from 'pngjs';
 import QRCode from 'qrcode';
 import { sessionQrPayload } from '@congress/core/programme/qrPayload';
 import { readKnowledge } from '../../server/src/assistant/knowledge';
+import { savePin } from '../../server/src/console/floors';
 import { seedDemoCongress } from '../../server/src/demo/seedDemoCongress';
 import { revokeTicket } from '../../server/src/tickets/tickets';
 import { eventually } from '../../server/test/support/client';
@@ -199,6 +200,31 @@ test("acceptance 11: a session's room opens the floorplan on its level, highligh
   await shown(page.getByRole('searchbox')).fill('audit');
   await press(page, `Auditorium ${levels[0]!.name}`);
   await marker.and(page.getByLabel('Auditorium')).waitFor();
+  await page.context().close();
+});
+
+test('among crowded pins, a tap chooses the nearest', async () => {
+  const levelId = programme.venue.levels[0]!.id;
+  const booths = ['Z1', 'Z2', 'Z3'];
+  for (const [index, label] of booths.entries()) {
+    await savePin(server.context, congressId, {
+      levelId,
+      label,
+      kind: 'booth',
+      roomId: '',
+      x: 0.48 + index * 0.02,
+      y: 0.02,
+    });
+  }
+  const { page } = await enter('visitor');
+  await openFromMenu(page, 'Floorplan');
+  for (const name of booths) {
+    const box = (await page.getByRole('button', { name }).boundingBox())!;
+    await page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+    await page.getByRole('status').getByText(name).waitFor();
+  }
+  await page.getByRole('button', { name: 'Z1' }).press('Enter');
+  await page.getByRole('status').getByText('Z1').waitFor();
   await page.context().close();
 });
 

@@ -11,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
+  distanceTo,
   fitted,
   keptInFrame,
   moved,
@@ -19,7 +20,7 @@ import {
   type Size,
   type Zoom,
 } from '../shared/utils/zoom';
-import { radius, spacing } from '../styles/spacing';
+import { radius, spacing, TARGET } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
 import { IconButton } from './IconButton';
 
@@ -29,6 +30,13 @@ const DRAG_STARTS_AT = 6;
 /** Or a browser zooms the whole page. */
 const OWN_GESTURES = { touchAction: 'none' } as ViewStyle;
 
+/** Markers' targets overlap where they crowd. This finds the place that a press on one was nearest to. */
+type Nearest = <Place extends Point>(
+  event: GestureResponderEvent,
+  pressed: Place,
+  places: Place[],
+) => Promise<Place>;
+
 interface Props {
   uri: string;
   label: string;
@@ -37,7 +45,10 @@ interface Props {
   /** A place to zoom in on, from 0 to 1 across and down. */
   focus?: Point;
   /** Drawn over the picture. Scaled by `unzoomed`, a marker keeps its size. */
-  overlay?(unzoomed: Animated.AnimatedDivision<number>): ReactNode;
+  overlay?(
+    unzoomed: Animated.AnimatedDivision<number>,
+    nearest: Nearest,
+  ): ReactNode;
 }
 
 function gripOf(
@@ -122,6 +133,31 @@ function Zoomed({
     );
   }, [focus, show, width, height]);
 
+  const nearest: Nearest = (
+    { nativeEvent: { pageX, pageY } },
+    pressed,
+    places,
+  ) =>
+    new Promise(resolve =>
+      view.current?.measure((_x, _y, _width, _height, left, top) => {
+        const touch = {
+          x: pageX - left - frame.width / 2,
+          y: pageY - top - frame.height / 2,
+        };
+        const away = (place: Point) =>
+          distanceTo(place, touch, zoom.current, { width, height });
+        // A press from a keyboard or a screen reader has no place of its own.
+        resolve(
+          away(pressed) < TARGET
+            ? places.reduce(
+                (best, place) => (away(place) < away(best) ? place : best),
+                pressed,
+              )
+            : pressed,
+        );
+      }),
+    );
+
   const zoomBy = (factor: number) => () =>
     show(moved(zoom.current, factor, WHOLE, WHOLE));
   const transform = [...offset.getTranslateTransform(), { scale }];
@@ -136,7 +172,7 @@ function Zoomed({
             resizeMethod="scale"
             style={{ width, height }}
           />
-          {overlay?.(unzoomed)}
+          {overlay?.(unzoomed, nearest)}
         </Animated.View>
       </View>
       <View style={styles.buttons}>

@@ -69,6 +69,7 @@ export default function FloorplanScreen({
       </Screen>
     );
   }
+  const pinsHere = pins.filter(pin => pin.levelId === level.id);
   return (
     <Screen title={t('floorplan.title')}>
       <SearchField
@@ -114,18 +115,18 @@ export default function FloorplanScreen({
                 label={level.name}
                 size={level}
                 focus={selected}
-                overlay={unzoomed =>
-                  pins
-                    .filter(pin => pin.levelId === level.id)
-                    .map(pin => (
-                      <PinMarker
-                        key={pin.id}
-                        pin={pin}
-                        selected={pin === selected}
-                        scale={unzoomed}
-                        onPress={() => select(pin)}
-                      />
-                    ))
+                overlay={(unzoomed, nearest) =>
+                  pinsHere.map(pin => (
+                    <PinMarker
+                      key={pin.id}
+                      pin={pin}
+                      selected={pin === selected}
+                      scale={unzoomed}
+                      onPress={event =>
+                        nearest(event, pin, pinsHere).then(select)
+                      }
+                    />
+                  ))
                 }
               />
             )}

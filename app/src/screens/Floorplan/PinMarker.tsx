@@ -1,4 +1,4 @@
-import { Animated, View } from 'react-native';
+import { Animated, View, type GestureResponderEvent } from 'react-native';
 import type { Pin } from '@congress/core/programme/model';
 import { Touchable } from '../../components/Touchable';
 import { PIN_ICONS } from '../../shared/utils/pinIcons';
@@ -9,7 +9,7 @@ interface Props {
   pin: Pin;
   selected: boolean;
   scale: Animated.AnimatedDivision<number>;
-  onPress(): void;
+  onPress(event: GestureResponderEvent): void;
 }
 
 export function PinMarker({ pin, selected, scale, onPress }: Props) {

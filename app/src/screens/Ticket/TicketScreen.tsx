@@ -69,7 +69,11 @@ export default function TicketScreen() {
             {congress.ticket.type || t(`roles.${congress.ticket.role}`)}
           </AppText>
           {congress.ticket.status === 'revoked' ? (
-            <EmptyState icon={TicketIcon} title={t('ticket.revoked')} />
+            <EmptyState
+              icon={TicketIcon}
+              title={t('ticket.revoked')}
+              message={t('ticket.revokedHelp')}
+            />
           ) : (
             <TicketCode code={congress.ticket.code} />
           )}

@@ -52,3 +52,15 @@ export function keptInFrame(
   const down = Math.max(0, picture.height * scale - frame.height) / 2;
   return { scale, x: within(x, -across, across), y: within(y, -down, down) };
 }
+
+/** How far a touch, counted from the frame's centre, is from a place that runs from 0 to 1 on the picture. */
+export const distanceTo = (
+  place: Point,
+  touch: Point,
+  zoom: Zoom,
+  picture: Size,
+) =>
+  Math.hypot(
+    zoom.x + (place.x - 0.5) * picture.width * zoom.scale - touch.x,
+    zoom.y + (place.y - 0.5) * picture.height * zoom.scale - touch.y,
+  );
