@@ -58,7 +58,7 @@ const useStyles = makeStyles(colors => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '60%',
+    flexBasis: '67%',
     paddingVertical: spacing.sm,
   },
   action: { justifyContent: 'center' },
