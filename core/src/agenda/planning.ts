@@ -21,10 +21,14 @@ const SUGGESTIONS = 3;
 /** Only this many of the best matches are weighed by the user's free time. */
 const SHORTLIST = 12;
 
-/** The free times between one day's cards. */
+/** The free times between one day's cards. Posters take none, but can be the day's first or last. */
 export function gapsBetween(cards: readonly AgendaCard[]) {
   const busy = cards.flatMap(busySpans);
-  return freeSpans(spanOver(busy), busy).filter(
+  const afterAndBeforePosters = cards
+    .flatMap(visitsOf)
+    .filter(isDropIn)
+    .map(visit => ({ startsAt: visit.endsAt, endsAt: visit.startsAt }));
+  return freeSpans(spanOver([...busy, ...afterAndBeforePosters]), busy).filter(
     gap => lengthOf(gap) >= SHORTEST_GAP,
   );
 }

@@ -1,6 +1,7 @@
 import { compareText } from '../collections';
 import { fold } from '../text/fold';
 import type { Session, Speaker, Talk } from './model';
+import { oncePerProgramme } from './oncePerProgramme';
 import type { Programme } from './programme';
 
 export interface Appearance {
@@ -30,14 +31,11 @@ function collectAppearances(programme: Programme) {
   return bySpeaker;
 }
 
-const collected = new WeakMap<Programme, Map<string, Appearance[]>>();
+const appearancesBySpeaker = oncePerProgramme(collectAppearances);
 
 /** What a person chairs and presents, in the programme's order, each once. */
-export function appearancesOf(programme: Programme, speakerId: string) {
-  const bySpeaker = collected.get(programme) ?? collectAppearances(programme);
-  collected.set(programme, bySpeaker);
-  return bySpeaker.get(speakerId) ?? [];
-}
+export const appearancesOf = (programme: Programme, speakerId: string) =>
+  appearancesBySpeaker(programme).get(speakerId) ?? [];
 
 const AFTER_NAME = /(,.*|\s\(.*\)|\s(jr|sr)\.?)$/i;
 const isInCapitals = (word: string) =>
@@ -61,16 +59,22 @@ export interface FacultyEntry {
   initial: string;
 }
 
-/** Everyone on the faculty, by family name. */
-export function facultyOf(programme: Programme): FacultyEntry[] {
+function sortFaculty(programme: Programme): FacultyEntry[] {
   return [...programme.speakerById.values()]
     .map(speaker => {
-      const key = fold(`${familyNameOf(speaker.name)} ${speaker.name}`);
+      const key = fold(familyNameOf(speaker.name));
       return { speaker, key: /^[a-z]/.test(key) ? key : `~${key}` };
     })
-    .sort((a, b) => compareText(a.key, b.key))
+    .sort(
+      (a, b) =>
+        compareText(a.key, b.key) ||
+        compareText(a.speaker.name, b.speaker.name),
+    )
     .map(({ speaker, key }) => ({
       speaker,
       initial: key.startsWith('~') ? '#' : key.charAt(0).toUpperCase(),
     }));
 }
+
+/** Everyone on the faculty, by family name. */
+export const facultyOf = oncePerProgramme(sortFaculty);

@@ -1,4 +1,5 @@
 import type { Session, Talk } from '../programme/model';
+import { oncePerProgramme } from '../programme/oncePerProgramme';
 import { findEntry, type Programme } from '../programme/programme';
 import { nameKey } from '../text/fold';
 
@@ -26,6 +27,7 @@ const FILLER = new Set(
   future impact insights introduction lessons management opening outcomes overview patient
   patients perspectives practice questions remarks results session should study the through
   towards update updates welcome where which with within without
+  clinical controversies developments different emerging evidence latest pitfalls promise recent
   nouveaux nouvelles pendant einer gegen zwischen durante entre sobre`.split(
     /\s+/,
   ),
@@ -69,15 +71,14 @@ function countTraits(programme: Programme) {
   return { counts, total };
 }
 
-const counted = new WeakMap<Programme, ReturnType<typeof countTraits>>();
+const backgroundOf = oncePerProgramme(countTraits);
 
 /** A trait weighs more the more stars have it, and the rarer it is in the programme. */
 function interestsIn(
   programme: Programme,
   starred: { session: Session; talk: Talk | null }[],
 ) {
-  const background = counted.get(programme) ?? countTraits(programme);
-  counted.set(programme, background);
+  const background = backgroundOf(programme);
   const traits = new Map<string, { reason: Reason; stars: number }>();
   for (const { session, talk } of starred) {
     forEachTrait(programme, session, talk ?? session, (key, kind, value) => {

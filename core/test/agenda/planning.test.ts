@@ -34,6 +34,16 @@ test('gaps lie between what takes up time, also between the timed talks of one s
   assert.deepEqual(gapsBetween(cards.filter(card => card.id === 'P')), []);
 });
 
+test('a day that starts with posters has a gap from their end', () => {
+  const { cards } = plan([
+    session('P', '11:00', '12:00', POSTERS),
+    session('A', '16:00', '17:00'),
+  ]);
+  assert.deepEqual(gapsBetween(cards), [
+    { startsAt: at('12:00'), endsAt: at('16:00') },
+  ]);
+});
+
 test('a gap fits whole sessions, timed talks of longer ones, and posters open for 15 minutes', () => {
   const { programme } = plan([
     session('Exact', '10:00', '11:00', { talks: [timed('Inside', 0, 10)] }),

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AgendaCard } from '@congress/core/agenda/agenda';
@@ -11,6 +11,7 @@ import { programmeDayOf } from '@congress/core/time/zone';
 import { DayChips } from '../../components/DayChips';
 import { EmptyState } from '../../components/EmptyState';
 import { useMinute } from '../../shared/utils/useMinute';
+import { useSettled } from '../../shared/utils/useSettled';
 import { spacing } from '../../styles/spacing';
 import { AgendaRow, type Removal } from './AgendaRow';
 import { DayHeading } from './DayHeading';
@@ -23,7 +24,6 @@ import { useBrowse } from './useBrowse';
 interface Props {
   programme: Programme;
   cards: AgendaCard[];
-  isShown: boolean;
   onRemoved(removal: Removal): void;
 }
 
@@ -32,13 +32,14 @@ type Row = AgendaCard | Span;
 const isCard = (row: Row): row is AgendaCard => 'id' in row;
 const keyOf = (row: Row) => (isCard(row) ? row.id : String(row.startsAt));
 const typeOf = (row: Row) => (isCard(row) ? 'card' : 'gap');
+/** How far beyond the screen cards are drawn, once those on it are painted. */
+const DRAW_DISTANCE = 400;
 const STAY_PUT = { disabled: true };
 
 /** The agenda, one day at a time. */
 export const AgendaDays = memo(function Days({
   programme,
   cards,
-  isShown,
   onRemoved,
 }: Props) {
   const { t } = useTranslation();
@@ -70,6 +71,12 @@ export const AgendaDays = memo(function Days({
       [...ofDay, ...gapsBetween(ofDay)].sort((a, b) => a.startsAt - b.startsAt),
     [ofDay],
   );
+
+  const list = useRef<FlashListRef<Row>>(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [day]);
+  const isSettled = useSettled(day);
 
   const renderRow = ({ item }: { item: Row }) => (
     <View style={styles.row}>
@@ -103,7 +110,8 @@ export const AgendaDays = memo(function Days({
         />
       </View>
       <FlashList
-        key={day}
+        ref={list}
+        drawDistance={isSettled ? DRAW_DISTANCE : 0}
         data={rows}
         renderItem={renderRow}
         keyExtractor={keyOf}
@@ -122,7 +130,7 @@ export const AgendaDays = memo(function Days({
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            <ForYou programme={programme} day={day} isShown={isShown} />
+            <ForYou key={day} programme={programme} day={day} />
             <ExportActions programme={programme} cards={cards} />
           </View>
         }

@@ -1,10 +1,8 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StarIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
 import { AwaitingProgramme } from '../../components/AwaitingProgramme';
-import type { ScreenProps } from '../../routes/names';
 import { selectAgenda } from '../../shared/redux/agenda';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
@@ -13,13 +11,13 @@ import { AgendaDays } from './AgendaDays';
 import type { Removal } from './AgendaRow';
 import { UndoBar } from './UndoBar';
 import { useBrowse } from './useBrowse';
+import { useIsAgendaShown } from './useIsAgendaShown';
 
 export default function AgendaTab() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const browse = useBrowse();
-  const { params } = useRoute<ScreenProps<'Home'>['route']>();
-  const isShown = useIsFocused() && params?.tab === 'agenda';
+  const isShown = useIsAgendaShown();
   // Out of sight the tab keeps what it last drew, so that a star elsewhere costs it nothing.
   const isCurrent = (drawn: unknown, latest: unknown) =>
     !isShown || drawn === latest;
@@ -39,7 +37,6 @@ export default function AgendaTab() {
         <AgendaDays
           programme={programme}
           cards={cards}
-          isShown={isShown}
           onRemoved={setRemoval}
         />
       ) : (

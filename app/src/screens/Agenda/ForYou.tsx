@@ -11,24 +11,21 @@ import { Heading } from '../../components/Heading';
 import { selectAgenda } from '../../shared/redux/agenda';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { spacing } from '../../styles/spacing';
+import { useIsAgendaShown } from './useIsAgendaShown';
 
 interface Props {
   programme: Programme;
   day: Day;
-  isShown: boolean;
 }
 
 /** Long enough for the agenda above to be painted first. */
-const AFTER_PAINT_MS = 100;
+const AFTER_PAINT_MS = 300;
 
 /** Worked out each time the day comes into view. They then hold still while the user stars them. */
-export const ForYou = memo(function Suggestions({
-  programme,
-  day,
-  isShown,
-}: Props) {
+export const ForYou = memo(function Suggestions({ programme, day }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isShown = useIsAgendaShown();
   const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
   useEffect(() => {
     if (!isShown) {

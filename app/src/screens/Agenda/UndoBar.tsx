@@ -57,7 +57,7 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.text,
   },
-  message: { flexGrow: 1, flexBasis: '45%', paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexBasis: '45%', marginVertical: spacing.sm },
   actions: { flexDirection: 'row' },
   undo: { justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));

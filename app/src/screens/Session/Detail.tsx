@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -20,6 +20,7 @@ import { About } from './About';
 import { Summary, type EntryProps } from './Summary';
 
 const SEARCHABLE_FROM = 12;
+const NO_ITEMS: ListItem[] = [];
 const NO_TALKS: Talk[] = [];
 
 /** A session with its talks, or one talk. While the user searches, only the matches show. */
@@ -49,6 +50,8 @@ export function Detail(entry: EntryProps) {
     });
   }, [programme, session, talks, index, query, isSearching, wouldClash, t]);
 
+  // The summary is painted first, and the talks under it a frame later.
+  const showsTalks = useDeferredValue(true, false);
   const nothing = index ? (
     <EmptyState
       icon={SearchIcon}
@@ -70,7 +73,7 @@ export function Detail(entry: EntryProps) {
         />
       )}
       <EntryList
-        items={items}
+        items={showsTalks ? items : NO_ITEMS}
         topOn={query}
         ListHeaderComponent={
           <View style={styles.header}>
