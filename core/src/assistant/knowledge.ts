@@ -45,10 +45,11 @@ export function knowledgeOf(programme: Programme, index: SearchIndex) {
         phrase: wordsOf(name.replace(/^\d+\. /, '')).join(' '),
       })),
   );
-  const titleWords = new Set(
+  const titleWords = groupBy(
     [...names, ...programme.sessions, ...programme.talkById.values()].flatMap(
       each => wordsOf('title' in each ? each.title : each.name),
     ),
+    word => word,
   );
   return {
     programme,
@@ -57,7 +58,10 @@ export function knowledgeOf(programme: Programme, index: SearchIndex) {
     names: names
       .filter(({ phrase }) => phrase.length > 2)
       .sort((a, b) => b.phrase.length - a.phrase.length),
-    titleWords,
-    cognates: groupBy(titleWords, cognateKey),
+    /** How often each word occurs in titles. */
+    titleWords: new Map(
+      [...titleWords].map(([word, all]) => [word, all.length]),
+    ),
+    cognates: groupBy(titleWords.keys(), cognateKey),
   };
 }

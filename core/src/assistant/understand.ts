@@ -5,11 +5,11 @@ import {
   type SessionType,
 } from '../programme/model';
 import { inAmericanSpelling } from '../search/spellings';
-import { wordsOf } from '../search/words';
 import { programmeDayOf } from '../time/zone';
 import { cognateKey, type Knowledge, type NamedField } from './knowledge';
 import { readerOf, type Reader } from './reader';
 import { readClock, readDayPart, readDays, type Hours } from './readTime';
+import { acronymsIn, tellingWords } from './tellingWords';
 import * as words from './vocabulary';
 
 export interface Understanding {
@@ -21,7 +21,7 @@ export interface Understanding {
   names: { field: NamedField; name: string }[];
   /** What is left for the search: a topic, a speaker or a code. */
   subject: string[];
-  /** Words that the programme lacks, left out because the rest is enough to go on. */
+  /** Words that would find nothing, left out because the rest is enough to go on. */
   ignored: string[];
   /** A title such as "Dr" says that the subject is a person. */
   isPerson: boolean;
@@ -48,10 +48,8 @@ function readNames(reader: Reader, { names }: Knowledge) {
 }
 
 function readSubject(reader: Reader, question: string) {
-  // "ALL" and "WHO" are no fillers, unless the whole question is in capitals.
-  const acronyms = /[a-z]/.test(question)
-    ? wordsOf(question.match(/\b[A-Z]{2,}\b/g)?.join(' ') ?? '')
-    : [];
+  // "ALL" and "WHO" are no fillers.
+  const acronyms = acronymsIn(question);
   reader.take(`.*?\\b(?:${words.ABOUT})(?= \\w)`);
   return reader
     .rest()
@@ -66,16 +64,18 @@ const inProgrammeWords = (
     ? word
     : (cognates.get(cognateKey(word))?.[0] ?? word);
 
-/** Drops chatter that the programme lacks, but not the person or topic that was asked for. */
+/** Drops chatter, but not the person or topic that was asked for. */
 function withoutChatter(
   asked: Understanding,
   question: string,
-  { index }: Knowledge,
+  knowledge: Knowledge,
 ): Understanding {
-  const isKnown = (word: string) =>
-    index.forms.some(form => form.startsWith(inAmericanSpelling(word)));
-  const subject = asked.subject.filter(isKnown);
-  const ignored = asked.subject.filter(word => !isKnown(word));
+  const known = asked.subject.filter(word => {
+    const start = inAmericanSpelling(word);
+    return knowledge.index.forms.some(form => form.startsWith(start));
+  });
+  const subject = tellingWords(known, question, knowledge);
+  const ignored = asked.subject.filter(word => !subject.includes(word));
   const isTopic =
     subject.length === 0 &&
     readerOf(question).has(
@@ -106,8 +106,7 @@ export function understand(
   const types = SESSION_TYPES.filter(type =>
     reader.take(words.TYPE_WORDS[type]),
   );
-  const isPerson =
-    reader.take(`(?:(?:${words.TITLE}) )*(?:${words.TITLE})`) !== null;
+  const isPerson = reader.take(`(?:.* )?(?:${words.TITLE})(?= \\w)`) !== null;
   const subject = readSubject(reader, question).map(word =>
     isPerson ? word : inProgrammeWords(knowledge, word),
   );

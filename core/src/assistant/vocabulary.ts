@@ -77,10 +77,10 @@ export const BETWEEN = 'between|from|entre|de|zwischen|von';
 export const NOW =
   'now|currently|at the moment|maintenant|en ce moment|en cours|actuellement|jetzt|gerade|im moment|ahora|en este momento';
 export const NEXT =
-  'next|coming up|ensuite|prochaine?s?|suivante?s?|nachste\\w?|a continuacion|proxim[oa]s?|siguientes?';
+  'next|soon|bientot|bald|pronto|coming up|ensuite|prochaine?s?|suivante?s?|nachste\\w?|a continuacion|proxim[oa]s?|siguientes?';
 
 export const RECOMMEND =
-  '(?:recommend|suggest|recommand|conseill|sugger|empfehl|empfiehl|recom[ie]+nd|sugier)\\w*|should i|devrais je|dois je|sollte ich|soll ich|deberia|worth|lohnt';
+  '(?:recommend|suggest|recommand|conseill|sugger|empfehl|empfiehl|recom[ie]+nd|sugier)\\w*|should i|(?:help me|me) plan|devrais je|dois je|sollte ich|soll ich|deberia|worth|lohnt';
 export const OWN_AGENDA =
   '(?:my|mon|mes|mein\\w*|mis?) (?:agenda|schedule|stars|sessions?|programm?[ea]?|favou?ri\\w*|sitzungen|sesiones)|starred';
 export const TITLE =
@@ -98,6 +98,11 @@ export const FILLERS = new Set(
   presentations presenting presents programme program related room running s schedule scheduled see session sessions show some
   something speak speaker speakers speaking speaks start starting starts t take takes taking talk talking talks tell thanks that the
   there these this time to today topic topics track up want was watch we what whats when where which who will with work would you
+  also anybody anyone around as because been begin begins best better but catch discuss discusses discussing doing even ever
+  every everything get getting got great had he heard help her here him his idea ideas if info information its just later latest
+  let lot love maybe mention mentions might most mostly much must new news nice no not off one only options our out over quick
+  quite re really said say she should showing so somebody someone stuff than their them then they thing things think thinking
+  those three too towards try trying two understand update updates us useful very wanted wants way well were whether why wish yet your
   aller assister au aux avec c ce cet cette cherche chose combien commence communication communications conferences congres d dans
   de des du elle en est et exposes heure il ils interventions intervient j je l la le les lieu liste ma moi montre montrez n ont ou
   par parle parlent passe peux puis plait pour pouvez presente presentent prevu prevues qu quand que quel quelle quelles quelque quels qui quoi
@@ -109,6 +114,16 @@ export const FILLERS = new Set(
   al algo alguna algunas asistir busco charla charlas como con conferencia conferencias congreso cual cuales cuando cuantas cuantos da
   del donde el empieza esta estan este favor habla hablan hay hora las lo los mismo muestrame muestreme o para pasa pasando ponencia ponencias
   por presenta presentaciones programa puedo quien quiero sala sesion sesiones son tema tiene una ver`.split(
+    /\s+/,
+  ),
+);
+
+/** Titles use them, but beside a term they rarely say what is asked for. */
+export const GENERAL_WORDS = new Set(
+  `advances approach approaches background basics care case cases clinical current data developments different doctor evidence
+  expert experts field findings first general guidance guidelines home hospital important introduction issues level management
+  modern nurse overview patient patients people pharmacist point practical practice problem problems question questions recent
+  relevant research results review studies study summary treating treatment working`.split(
     /\s+/,
   ),
 );

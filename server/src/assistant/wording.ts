@@ -15,7 +15,7 @@ const en = {
   some: (shown: number, all: number) =>
     `These are the first ${shown} of ${all}; name a day or a topic to narrow them down.`,
   lookedFor: 'I looked for:',
-  ignored: 'Not in the programme, so left out:',
+  ignored: 'I left out:',
   now: 'on now',
   next: 'up next',
   plenary: 'plenaries',
@@ -37,7 +37,7 @@ const WORDING: Record<Language, typeof en> = {
     some: (shown, all) =>
       `Ce sont les ${shown} premiers résultats sur ${all} ; précisez un jour ou un sujet.`,
     lookedFor: 'J’ai cherché :',
-    ignored: 'Absent du programme, donc ignoré :',
+    ignored: 'J’ai ignoré :',
     now: 'en cours',
     next: 'à suivre',
     plenary: 'plénières',
@@ -55,7 +55,7 @@ const WORDING: Record<Language, typeof en> = {
     some: (shown, all) =>
       `Das sind die ersten ${shown} von ${all}; nennen Sie einen Tag oder ein Thema.`,
     lookedFor: 'Gesucht habe ich:',
-    ignored: 'Nicht im Programm, daher weggelassen:',
+    ignored: 'Weggelassen habe ich:',
     now: 'läuft jetzt',
     next: 'als Nächstes',
     plenary: 'Plenarsitzungen',
@@ -73,7 +73,7 @@ const WORDING: Record<Language, typeof en> = {
     some: (shown, all) =>
       `Son los primeros ${shown} de ${all}; indique un día o un tema.`,
     lookedFor: 'He buscado:',
-    ignored: 'No figura en el programa, así que lo he omitido:',
+    ignored: 'He omitido:',
     now: 'en curso',
     next: 'a continuación',
     plenary: 'plenarias',

@@ -184,6 +184,13 @@ export const DEMO: Question[] = [
 export const ECCMID: Question[] = [
   ['keynotes tomorrow', r => r.type === 'plenary' && r.day === 3],
   ['where is Dr Birgand speaking?', by(/\bBirgand\b/i)],
+  ['point me towards the measles talks', about(/measles/i)],
+  ['is anybody showing results for cefepime', about(/cefepime/i)],
+  [
+    'my boss wants me to go to something on endocarditis',
+    about(/endocarditis/i),
+  ],
+  ['Quisiera saber cuándo habla la doctora Presterl', by(/Presterl/i)],
   ['Is there anything on dengue?', about(/dengue/i)],
   ['cefiderocol on Monday', r => r.day === 4 && about(/cefiderocol/i)(r)],
   [

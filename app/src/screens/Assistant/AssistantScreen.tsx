@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import SendIcon from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { QUESTION_LENGTH, type Turn } from '@congress/core/contract/assistant';
@@ -11,12 +10,11 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { ComposerBar } from '../../components/ComposerBar';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Loading } from '../../components/Loading';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
 import { selectProfile } from '../../shared/redux/account';
 import { api } from '../../shared/redux/appStore';
 import { selectCongress } from '../../shared/redux/congresses';
@@ -105,56 +103,46 @@ export default function AssistantScreen() {
           <Loading />
         </View>
       )}
-      <ChipRow>
-        {PROMPTS.map(name => t(`assistant.prompts.${name}`)).map(prompt => (
-          <Chip
-            key={prompt}
-            role="button"
-            aria-checked={undefined}
-            label={prompt}
-            disabled={disabled}
-            onPress={() => ask.mutate(prompt)}
-          />
-        ))}
-      </ChipRow>
+      {!history.data?.length && (
+        <ChipRow>
+          {PROMPTS.map(name => t(`assistant.prompts.${name}`)).map(prompt => (
+            <Chip
+              key={prompt}
+              role="button"
+              aria-checked={undefined}
+              label={prompt}
+              disabled={disabled}
+              onPress={() => ask.mutate(prompt)}
+            />
+          ))}
+        </ChipRow>
+      )}
       {ask.isError && !offline && (
         <Banner tone="danger" message={describeError(t, ask.error)} />
       )}
-      <View style={styles.composer}>
-        <TextField
-          testID="assistant-input"
-          label={t('assistant.question')}
-          value={draft}
-          onChangeText={setDraft}
-          onSubmitEditing={send}
-          editable={!offline}
-          maxLength={QUESTION_LENGTH}
-          returnKeyType="send"
-          style={styles.field}
-        />
-        <IconButton
-          icon={SendIcon}
-          color="link"
-          label={t('assistant.send')}
-          disabled={disabled || !draft.trim()}
-          onPress={send}
-        />
-      </View>
       <AppText size={12} color="secondary" center style={styles.notice}>
         {t('assistant.notice')}
       </AppText>
+      <ComposerBar
+        testID="assistant-input"
+        label={t('assistant.question')}
+        value={draft}
+        onChangeText={setDraft}
+        onSubmitEditing={send}
+        editable={!offline}
+        maxLength={QUESTION_LENGTH}
+        returnKeyType="send"
+        send={{
+          label: t('assistant.send'),
+          disabled: disabled || !draft.trim(),
+          onPress: send,
+        }}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   turns: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  composer: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
-  field: { flex: 1 },
   notice: { padding: spacing.sm },
 });
