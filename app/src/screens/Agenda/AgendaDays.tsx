@@ -87,7 +87,9 @@ export const AgendaDays = memo(function Days({
           programme={programme}
           now={now}
           onRemoved={removal => {
-            choose({ day, on: today });
+            if (ofDay.length === 1) {
+              choose({ day, on: today });
+            }
             onRemoved(removal);
           }}
         />

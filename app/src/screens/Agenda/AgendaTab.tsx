@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StarIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,8 +22,11 @@ export default function AgendaTab() {
   const isCurrent = (drawn: unknown, latest: unknown) =>
     !isShown || drawn === latest;
   const programme = useAppSelector(selectProgramme, isCurrent);
-  const cards = useAppSelector(selectAgenda, isCurrent);
+  const agenda = useAppSelector(selectAgenda, isCurrent);
   const [removal, setRemoval] = useState<Removal | null>(null);
+  // A star taken away is painted first, and its row goes a frame later.
+  const trailing = useDeferredValue(agenda);
+  const cards = removal ? trailing : agenda;
   if (removal && !isShown) {
     setRemoval(null);
   }
