@@ -1,6 +1,6 @@
-import DownloadIcon from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DownloadIcon } from '../assets/icons';
 import {
   downloadAgendaFiles,
   selectMissingAgendaFiles,

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import FileIcon from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import type { Attachment } from '@congress/core/programme/model';
+import { FileIcon, ImageIcon } from '../assets/icons';
 import { selectStoredFiles } from '../shared/redux/alerts/files';
 import { useAppSelector } from '../shared/redux/hooks';
 import { selectOffline } from '../shared/redux/sync';

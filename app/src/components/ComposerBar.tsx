@@ -1,5 +1,5 @@
-import SendIcon from 'lucide-react-native/icons/send';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { SendIcon } from '../assets/icons';
 import { fonts, textScale } from '../styles/fonts';
 import { radius, spacing, TARGET } from '../styles/spacing';
 import { makeStyles, useColors } from '../styles/theme';

@@ -1,17 +1,8 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentProps,
-} from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ComponentProps } from 'react';
 import { Platform, View } from 'react-native';
 import type { Speaker } from '@congress/core/programme/model';
+import { useListStart } from '../shared/utils/useListStart';
 import { useSettled } from '../shared/utils/useSettled';
 import { spacing } from '../styles/spacing';
 import { makeStyles } from '../styles/theme';
@@ -68,23 +59,15 @@ type Props = Partial<FlashListProps<ListItem>> & {
 
 /** A virtualised list of sessions, talks and people under headings. */
 export function EntryList({
-  items,
+  items: newItems,
+  topOn: newTop = '',
   stickyHeadings,
-  topOn = '',
   ...props
 }: Props) {
-  const list = useRef<FlashListRef<ListItem>>(null);
-  const [start, setStart] = useState({ topOn, mount: 0, isScrolled: false });
-  if (start.topOn !== topOn) {
-    // Refilling rows is quickest, but a scrolled list would first fill those at its old place.
-    const isAnew = start.isScrolled && !props.ListHeaderComponent;
-    setStart({ topOn, mount: start.mount + Number(isAnew), isScrolled: false });
-  }
-  useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) {
-      list.current.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [topOn]);
+  const { items, topOn, list, isScrolled, onScroll } = useListStart({
+    items: newItems,
+    topOn: newTop,
+  });
   const isSettled = useSettled(topOn);
   const sticky = useMemo(
     () =>
@@ -96,18 +79,12 @@ export function EntryList({
   return (
     <FlashList
       ref={list}
-      key={start.mount}
-      onScroll={({ nativeEvent }) => {
-        const isScrolled = nativeEvent.contentOffset.y > 0;
-        if (isScrolled !== start.isScrolled) {
-          setStart({ ...start, isScrolled });
-        }
-      }}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={ON_DRAG}
       stickyHeaderIndices={sticky}
       stickyHeaderConfig={STICKY}
-      drawDistance={isSettled || start.isScrolled ? DRAW_DISTANCE : 0}
+      drawDistance={isSettled || isScrolled ? DRAW_DISTANCE : 0}
       maxItemsInRecyclePool={1}
       overrideProps={FIRST_BATCH}
       {...props}

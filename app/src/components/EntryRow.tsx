@@ -15,7 +15,7 @@ import { spacing, TARGET } from '../styles/spacing';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Highlighted } from './Highlighted';
-import { Pill } from './Pill';
+import { Pill, type PillTone } from './Pill';
 import { StarButton } from './StarButton';
 import { Touchable } from './Touchable';
 
@@ -28,6 +28,9 @@ interface Props extends EntryOptions {
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
+
+const pill = (label: string | false | null, tone: PillTone) =>
+  label ? [{ label, tone }] : [];
 
 /** A session or a talk as a card that opens it, with its star. */
 export const EntryRow = memo(function Row({
@@ -61,10 +64,14 @@ export const EntryRow = memo(function Row({
   const status = cancelled
     ? t('entry.cancelled')
     : span && phaseOf(span, now) === 'running' && t('entry.now');
-  const remark = note ?? marks.starredTalks;
   const within =
     talk && !options.inSession && t('entry.in', { title: session.title });
-  const pills = [status, marks.clashWords, remark, ...kinds];
+  const pills = [
+    ...pill(status, cancelled ? 'danger' : 'tint'),
+    ...pill(marks.clashWords, 'danger'),
+    ...pill(note ?? marks.starredTalks, 'tint'),
+    ...kinds.flatMap(kind => pill(kind, 'plain')),
+  ];
   // In the order shown, so that voice control finds the row by its words.
   const spoken = [
     facts,
@@ -72,7 +79,7 @@ export const EntryRow = memo(function Row({
     names,
     within,
     snippet,
-    ...pills,
+    ...pills.map(({ label }) => label),
     marks.starredWord,
   ];
 
@@ -116,17 +123,10 @@ export const EntryRow = memo(function Row({
             color="secondary"
           />
         ) : null}
-        {pills.some(Boolean) && (
+        {pills.length > 0 && (
           <View style={styles.pills}>
-            {status && (
-              <Pill label={status} tone={cancelled ? 'danger' : 'tint'} />
-            )}
-            {marks.clashWords && (
-              <Pill tone="danger" label={marks.clashWords} />
-            )}
-            {remark && <Pill label={remark} />}
-            {kinds.map((kind, position) => (
-              <Pill key={position} tone="plain" label={kind} />
+            {pills.map((each, position) => (
+              <Pill key={position} {...each} />
             ))}
           </View>
         )}

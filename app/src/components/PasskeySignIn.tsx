@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import KeyIcon from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
+import { KeyIcon } from '../assets/icons';
 import { signIn } from '../shared/redux/account';
 import { api } from '../shared/redux/appStore';
 import { useAppDispatch } from '../shared/redux/hooks';

@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import KeyIcon from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
-import { CloseIcon } from '../assets/icons';
+import { CloseIcon, KeyIcon } from '../assets/icons';
 import { selectProfile } from '../shared/redux/account';
 import { api } from '../shared/redux/appStore';
 import { useAppSelector } from '../shared/redux/hooks';

@@ -8,12 +8,14 @@ const TEXT_COLOR = {
   danger: 'danger',
 } as const;
 
+export type PillTone = keyof typeof TEXT_COLOR;
+
 export function Pill({
   label,
   tone = 'tint',
 }: {
   label: string;
-  tone?: keyof typeof TEXT_COLOR;
+  tone?: PillTone;
 }) {
   const styles = useStyles();
   return (

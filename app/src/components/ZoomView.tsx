@@ -1,6 +1,4 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import MinusIcon from 'lucide-react-native/icons/minus';
-import PlusIcon from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -10,6 +8,7 @@ import {
   type GestureResponderEvent,
   type ViewStyle,
 } from 'react-native';
+import { AddIcon, MinusIcon } from '../assets/icons';
 import {
   distanceTo,
   fitted,
@@ -177,7 +176,7 @@ function Zoomed({
       </View>
       <View style={styles.buttons}>
         <IconButton
-          icon={PlusIcon}
+          icon={AddIcon}
           label={t('zoom.in')}
           onPress={zoomBy(STEP)}
         />

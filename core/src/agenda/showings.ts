@@ -29,7 +29,7 @@ const talksOf = (programme: Programme, session: Session) =>
   programme.talksBySession.get(session.id) ?? [];
 
 /** Sessions with the same title, or talks with the same number, at another time. */
-export function otherShowings(
+function otherShowings(
   programme: Programme,
   { session, talk }: { session: Session; talk: Talk | null },
 ): { session: Session; talk: Talk | null }[] {

@@ -52,7 +52,7 @@ export interface FilterContext {
   now: Instant;
 }
 
-export const starredTalksOf = (
+const starredTalksOf = (
   programme: Programme,
   session: Session,
   starredIds: ReadonlySet<string>,

@@ -10,15 +10,6 @@ export interface PartContent {
 }
 export type PartKind = keyof PartContent;
 
-/** In the order a device fetches them: the outline first. */
-export const PART_KINDS = [
-  'venue',
-  'sessions',
-  'talks',
-  'speakers',
-  'texts',
-] as const;
-
 export interface PartInfo {
   /** `KIND-BUCKET-COUNT`, such as `talks-3-8`. */
   name: string;

@@ -6,7 +6,7 @@ import { MINUTE } from '../time/zone';
 
 export const REMINDER_LEAD = 15 * MINUTE;
 /** iOS holds at most 64 notifications for an app. */
-export const MOST_REMINDERS = 50;
+const MOST_REMINDERS = 50;
 
 /** In the order a shared reminder names them. */
 const KINDS = ['duty', 'meeting', 'entry', 'poster'] as const;

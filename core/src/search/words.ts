@@ -69,7 +69,7 @@ export function termsOf(query: string): Term[] {
   });
 }
 
-export const FIT = { none: 0, inside: 1, start: 2, whole: 3 } as const;
+const FIT = { none: 0, inside: 1, start: 2, whole: 3 } as const;
 
 /** How well one of a text's forms answers a typed word. */
 export function fitOf(form: string, term: Term) {

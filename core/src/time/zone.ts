@@ -8,7 +8,7 @@ export const DAY = 24 * HOUR;
 /** A programme day runs from 04:00 to 04:00, so a late session stays with its evening. */
 export const DAY_STARTS_AT = 4 * HOUR;
 
-export function offsetAt(instant: Instant, zone: Zone) {
+function offsetAt(instant: Instant, zone: Zone) {
   let { offset } = zone;
   for (const transition of zone.transitions) {
     if (transition.at > instant) {

@@ -39,7 +39,7 @@ export async function claimDemoFolder(folder: string) {
 }
 
 /** A demo folder never reaches a real database or real mailboxes. */
-export async function settingsFor(folder: string) {
+async function settingsFor(folder: string) {
   const { readSettings } = await import('../settings');
   return readSettings(
     folder,

@@ -9,7 +9,7 @@ import { MEETING_WORDS } from './mailText';
  * Every change queues a mail that waits this long. Whichever server process sees the
  * recipient's device receive the event withdraws it, so no process needs to know who is online.
  */
-export const MAIL_DELAY = 10 * SECOND;
+const MAIL_DELAY = 10 * SECOND;
 
 /** Begins with the person whom the mail names, so that deleting their account finds it. */
 export const mailIdPrefix = (personId: string) => `meeting:${personId}:`;

@@ -30,7 +30,7 @@ export const meetingsBetween =
       where.and({ hostId: personId, guestId: userId }),
     ]);
 
-export const sideOf = (row: MeetingRow, userId: string) =>
+const sideOf = (row: MeetingRow, userId: string) =>
   row.hostId === userId ? 'host' : 'guest';
 
 export const counterpartOf = (row: MeetingRow, userId: string) =>

@@ -1,8 +1,8 @@
-import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AgendaCard } from '@congress/core/agenda/agenda';
 import type { Programme } from '@congress/core/programme/programme';
+import { CalendarPlusIcon } from '../../assets/icons';
 import { AgendaDownloads } from '../../components/AgendaDownloads';
 import { Button } from '../../components/Button';
 import { selectServerUrl } from '../../shared/redux/account';

@@ -85,7 +85,7 @@ export default function AssistantScreen() {
     );
 
   return (
-    <Screen title={t('assistant.title')}>
+    <Screen title={t('menu.Assistant')}>
       {offline && <Banner message={t('assistant.offline')} />}
       <ScrollView
         ref={list}

@@ -4,7 +4,7 @@ import type { FlatList } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
 import { useNavigation } from '@react-navigation/native';
 import type { Message } from '@congress/core/contract/chat';
-import { ChatIcon } from '../../assets/icons';
+import { ChatIcon, ProfileIcon } from '../../assets/icons';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -23,7 +23,6 @@ import {
 import type { Chat } from '../../shared/redux/social/chat';
 import { selectChatWith } from '../../shared/redux/social/chats';
 import { usePerson } from '../../shared/utils/usePeople';
-import ProfileIcon from 'lucide-react-native/icons/circle-user';
 import { Bubble, type Line } from './Bubble';
 import { Composer } from './Composer';
 import { useHistory, useReading } from './useConversation';

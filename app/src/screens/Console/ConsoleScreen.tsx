@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import ImportIcon from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doubleBookings } from '@congress/core/console/doubleBookings';
 import {
   CalendarIcon,
   ForwardIcon,
+  ImportIcon,
   InfoIcon,
   MapIcon,
   PeopleIcon,
@@ -59,7 +59,7 @@ export default function ConsoleScreen() {
   const { programme, params } = useConsole();
   const total = useMemo(() => doubleBookings(programme).length, [programme]);
   return (
-    <Screen scroll title={t('console.title')}>
+    <Screen scroll title={t('menu.Console')}>
       <SyncBanner />
       {total > 0 && (
         <Banner

@@ -1,6 +1,6 @@
-import ImportIcon from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import type { ImportReport } from '@congress/core/contract/imports';
+import { ImportIcon } from '../../assets/icons';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';

@@ -60,7 +60,7 @@ export default function FloorplanScreen({
 
   if (!level) {
     return (
-      <Screen title={t('floorplan.title')}>
+      <Screen title={t('menu.Floorplan')}>
         <EmptyState
           icon={MapIcon}
           title={t('floorplan.none')}
@@ -71,7 +71,7 @@ export default function FloorplanScreen({
   }
   const pinsHere = pins.filter(pin => pin.levelId === level.id);
   return (
-    <Screen title={t('floorplan.title')}>
+    <Screen title={t('menu.Floorplan')}>
       <SearchField
         label={t('floorplan.search')}
         value={query}

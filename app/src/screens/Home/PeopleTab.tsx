@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tabs } from '../../components/Tabs';
 import FacultyTab from '../Faculty/FacultyTab';
+import { usePreparedFaculty } from '../Faculty/usePreparedFaculty';
 import ParticipantsTab from '../People/ParticipantsTab';
 
 const LISTS = ['participants', 'faculty'] as const;
@@ -9,6 +10,7 @@ const LISTS = ['participants', 'faculty'] as const;
 export default function PeopleTab() {
   const { t } = useTranslation();
   const [list, setList] = useState<(typeof LISTS)[number]>('participants');
+  usePreparedFaculty();
   return (
     <>
       <Tabs<(typeof LISTS)[number]>

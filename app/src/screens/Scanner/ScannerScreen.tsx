@@ -41,7 +41,7 @@ export default function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
 
   if (fault) {
     return (
-      <Screen title={t('scanner.title')} scroll>
+      <Screen title={t('menu.Scanner')} scroll>
         <EmptyState
           icon={ScanIcon}
           title={t(`scanner.${fault}`)}
@@ -59,7 +59,7 @@ export default function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
     );
   }
   return (
-    <Screen title={t('scanner.title')}>
+    <Screen title={t('menu.Scanner')}>
       <Banner
         tone={rejected ? 'danger' : 'info'}
         message={t(rejected ? 'scanner.rejected' : 'scanner.aim')}

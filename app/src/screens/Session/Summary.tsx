@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ClockIcon from 'lucide-react-native/icons/clock';
-import ListIcon from 'lucide-react-native/icons/list';
-import PinIcon from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Session, Talk } from '@congress/core/programme/model';
@@ -12,6 +9,7 @@ import {
   type Programme,
 } from '@congress/core/programme/programme';
 import { programmeDayOf } from '@congress/core/time/zone';
+import { ClockIcon, ListIcon, PinIcon } from '../../assets/icons';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';

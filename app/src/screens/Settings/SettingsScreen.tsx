@@ -37,7 +37,7 @@ export default function SettingsScreen() {
     }
   }
   return (
-    <Screen title={t('settings.title')} scroll>
+    <Screen title={t('menu.Settings')} scroll>
       <ProfileSettings />
       <Card>
         <LanguageChoice />

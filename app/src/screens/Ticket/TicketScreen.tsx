@@ -56,7 +56,7 @@ export default function TicketScreen() {
   const congress = useAppSelector(selectCongress);
   const holder = useAppSelector(selectProfile);
   return (
-    <Screen title={t('ticket.title')} scroll>
+    <Screen title={t('menu.Ticket')} scroll>
       {congress && (
         <Card style={styles.ticket}>
           <AppText color="secondary" center>

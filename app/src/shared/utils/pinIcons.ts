@@ -1,6 +1,4 @@
-import DoorIcon from 'lucide-react-native/icons/door-open';
-import StoreIcon from 'lucide-react-native/icons/store';
-import { InfoIcon } from '../../assets/icons';
+import { DoorIcon, InfoIcon, StoreIcon } from '../../assets/icons';
 
 export const PIN_ICONS = {
   room: DoorIcon,

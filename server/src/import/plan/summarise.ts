@@ -20,7 +20,7 @@ const MOST_LISTED = 200;
 const iso = (instant: number) => toIso(instant).replace('.000Z', 'Z');
 
 /** What attendees see: sessions in order of time, and the talks in them. */
-export function liveRows(rows: Rows) {
+function liveRows(rows: Rows) {
   const sessions = byId(
     rows.sessions
       .filter(row => !row.cancelled)

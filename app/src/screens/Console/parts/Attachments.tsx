@@ -1,10 +1,10 @@
-import RemoveIcon from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@congress/core/limits';
 import {
   ATTACHMENT_KINDS,
   type Attachment,
 } from '@congress/core/programme/model';
+import { RemoveIcon } from '../../../assets/icons';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { Heading } from '../../../components/Heading';

@@ -1,9 +1,8 @@
-import AddIcon from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { ForwardIcon } from '../../../assets/icons';
+import { AddIcon, ForwardIcon } from '../../../assets/icons';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';

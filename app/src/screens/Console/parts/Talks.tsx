@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import DownIcon from 'lucide-react-native/icons/arrow-down';
-import UpIcon from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Session } from '@congress/core/programme/model';
 import { talkSpan } from '@congress/core/programme/programme';
+import { DownIcon, UpIcon } from '../../../assets/icons';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Failure } from '../../../components/Failure';

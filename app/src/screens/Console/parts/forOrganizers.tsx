@@ -23,7 +23,7 @@ export function forOrganizers<Props extends object>(
     return isAllowed && hasProgramme ? (
       <Inner {...props} />
     ) : (
-      <Screen title={t('console.title')}>
+      <Screen title={t('menu.Console')}>
         <SyncBanner />
         {isAllowed ? <Loading /> : <EmptyState title={t('errors.forbidden')} />}
       </Screen>

@@ -1,6 +1,1 @@
-export {
-  selectProgramme,
-  selectProgrammeOf,
-  selectTexts,
-  selectTextsOf,
-} from './slice';
+export { selectProgramme, selectProgrammeOf, selectTexts } from './slice';

@@ -36,7 +36,5 @@ export const selectProgramme = (state: RootState) =>
   selectProgrammeOf(state, selectOpenId(state));
 
 /** Null until read or downloaded. They are read when their congress is opened. */
-export const selectTextsOf = (state: RootState, id: string | null) =>
-  selectLoaded(state, id)?.texts ?? null;
 export const selectTexts = (state: RootState) =>
-  selectTextsOf(state, selectOpenId(state));
+  selectLoaded(state, selectOpenId(state))?.texts ?? null;
