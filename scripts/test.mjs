@@ -17,7 +17,10 @@ const isAsked = ({ name }) =>
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const onSqlite = path => nodeTestJob(path, { env: { TEST_DATABASE_URL: '' } });
 const serverTests = testFilesIn('server/test');
+/** These read files or words, and ask nothing of the database that other tests don't. */
+const ONE_ENGINE = /(questions|refusals|spreadsheets|startsOnly)\.test/;
 const postgresJobs = serverTests
+  .filter(path => !ONE_ENGINE.test(path))
   .map(path => nodeTestJob(path, { name: `${path} on PostgreSQL` }))
   .filter(isAsked);
 

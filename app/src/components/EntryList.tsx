@@ -85,7 +85,8 @@ export function EntryList({
       stickyHeaderIndices={sticky}
       stickyHeaderConfig={STICKY}
       drawDistance={isSettled || isScrolled ? DRAW_DISTANCE : 0}
-      maxItemsInRecyclePool={1}
+      // Rows are still reused as others leave; spare ones would be refilled with each new content.
+      maxItemsInRecyclePool={0}
       overrideProps={FIRST_BATCH}
       {...props}
       data={items}
