@@ -117,6 +117,12 @@ module.exports = {
             selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
             message: 'Colours live in styles/.',
           },
+          {
+            selector:
+              'ImportSpecifier[imported.name=/^(useDeferredValue|useTransition|startTransition)$/]',
+            message:
+              'FlashList fails after an abandoned render. Use useAfterPaint.',
+          },
         ],
       },
     },

@@ -239,3 +239,28 @@ test('a screen whose code does not arrive says so, and the rest goes on', async 
   await page.getByText(/^No (chats|conversations)/).waitFor();
   await page.context().close();
 });
+
+test('a filter that is ticked on and off again and again leaves the list whole', async () => {
+  const page = await openAt(
+    '2027-01-10T09:00Z',
+    Array.from({ length: 48 }, (_, n) => ({
+      title: `Topic ${n + 10}`,
+      track: n % 16 === 0 ? 'Fungi' : 'Viruses',
+      ...slot(6, 9 + Math.floor(n / 6)),
+    })),
+  );
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await page.getByTestId('filters').click();
+  await page.getByRole('checkbox', { name: 'Fungi, 3' }).evaluate(async box => {
+    // A list redraws itself 400 ms after a change. Some of these ticks land just before that.
+    for (let pause = 360; pause <= 520; pause += 5) {
+      (box as HTMLElement).click();
+      await new Promise(resolve => setTimeout(resolve, pause));
+    }
+  });
+  await page.getByTestId('filters-done').click();
+  await row(page, 'Topic 42').waitFor();
+  assert.equal(await page.getByTestId('programme-row').count(), 3);
+  await page.context().close();
+});

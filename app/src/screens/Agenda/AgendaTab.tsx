@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StarIcon } from '../../assets/icons';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +7,7 @@ import { selectAgenda } from '../../shared/redux/agenda';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectProgramme } from '../../shared/redux/programme';
 import { setStar } from '../../shared/redux/stars';
+import { useAfterPaint } from '../../shared/utils/useAfterPaint';
 import { AgendaDays } from './AgendaDays';
 import type { Removal } from './AgendaRow';
 import { UndoBar } from './UndoBar';
@@ -25,7 +26,7 @@ export default function AgendaTab() {
   const agenda = useAppSelector(selectAgenda, isCurrent);
   const [removal, setRemoval] = useState<Removal | null>(null);
   // A star taken away is painted first, and its row goes a frame later.
-  const trailing = useDeferredValue(agenda);
+  const trailing = useAfterPaint(agenda);
   const cards = removal ? trailing : agenda;
   if (removal && !isShown) {
     setRemoval(null);

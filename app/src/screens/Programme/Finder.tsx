@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { activeFilterCount } from '@congress/core/programme/filters';
@@ -8,12 +8,13 @@ import { FilterIcon, GridIcon, ListIcon } from '../../assets/icons';
 import { DayChips } from '../../components/DayChips';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
+import { ZoneHint } from '../../components/ZoneHint';
+import { useAfterPaint } from '../../shared/utils/useAfterPaint';
 import { spacing } from '../../styles/spacing';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
 import { Findings } from './Findings';
 import { useFinding } from './useFinding';
-import { ZoneHint } from '../../components/ZoneHint';
 
 // A change of day or filter has no time to spare for redrawing these.
 const Tool = memo(IconButton);
@@ -34,7 +35,7 @@ export function Finder({ programme }: { programme: Programme }) {
     [programme],
   );
   // The sheet covers the list, so its own tick is painted first.
-  const foundEarlier = useDeferredValue(isChoosing ? found : null);
+  const foundEarlier = useAfterPaint(isChoosing ? found : null);
   const shown = (isChoosing && foundEarlier) || found;
   const today = todayOf(programme, finding.now);
   const first = found.sessions[0] ?? programme.sessions[0];

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -14,6 +14,7 @@ import { Loading } from '../../components/Loading';
 import { SearchField } from '../../components/SearchField';
 import { selectAgenda } from '../../shared/redux/agenda';
 import { useAppSelector } from '../../shared/redux/hooks';
+import { useAfterPaint } from '../../shared/utils/useAfterPaint';
 import { useSearchIndex } from '../../shared/utils/useSearchIndex';
 import { spacing } from '../../styles/spacing';
 import { About } from './About';
@@ -51,7 +52,7 @@ export function Detail(entry: EntryProps) {
   }, [programme, session, talks, index, query, isSearching, wouldClash, t]);
 
   // The summary is painted first, and the talks under it a frame later.
-  const showsTalks = useDeferredValue(true, false);
+  const showsTalks = useAfterPaint(true, false);
   const nothing = index ? (
     <EmptyState
       icon={SearchIcon}
