@@ -65,6 +65,7 @@ export default defineConfig({
   build: {
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
+      checks: { bundlerTimings: false },
       moduleTypes: { '.js': 'jsx' },
       output: { codeSplitting: { groups: START_UP_CHUNKS } },
       onwarn: (warning, warn) =>
