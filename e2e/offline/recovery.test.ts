@@ -178,7 +178,7 @@ test('changes seen in one tab are not announced again by another', async t => {
   assert.deepEqual(tab.services.notifications.shown, []);
 });
 
-test('the changes that the first release stored still show', async t => {
+test('changes stored in the older format still show', async t => {
   const { phone, congressId, move } = await setUp(t);
   await move();
   await phone.sync();

@@ -11,7 +11,7 @@ export interface StoredLog {
 }
 
 export const CHANGES = 'changes/';
-/** Where the first release kept the logs of all congresses. */
+/** An older format keeps the logs of all congresses under this key. */
 const FORMER_KEY = 'persist:changes';
 
 export const changeLog = createSlice({
