@@ -244,7 +244,6 @@ export const importRefusals = {
   import_empty: 422,
   import_format: 415,
   import_damaged: 422,
-  import_encoding: 422,
   import_entities: 422,
   import_too_many_rows: 413,
   import_row_too_large: 413,

@@ -1,10 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { LIMITS } from '@congress/core/limits';
-import { Refusal } from '../refusal';
+import { Refusal, tooLarge } from '../refusal';
 import { checkSessions } from './checkSessions';
 import { decode } from './decode';
 import type { ProgrammeFile, Reading } from './records';
-import { tooLarge } from '../refusal';
 import { empty, wrongFormat } from './refusals';
 
 type Reader = (bytes: Buffer, reading: Reading) => Promise<ProgrammeFile>;
@@ -47,7 +46,7 @@ async function formatOf(bytes: Buffer): Promise<Format> {
   if (head.toString('latin1', 0, 4) === 'PK\x03\x04') {
     return FORMATS.xlsx;
   }
-  const text = decode(head).replace(/^ï»¿/, '').trimStart();
+  const text = decode(head).trimStart();
   if (text === '' && head.length === bytes.length) {
     throw empty();
   }

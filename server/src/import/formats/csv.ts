@@ -4,7 +4,6 @@ import { parse as parseAtOnce } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { LIMITS } from '@congress/core/limits';
 import { encodingOf } from '../decode';
-import { mayBeGarbled, refuseGarbled } from '../garbled';
 import type { Reading } from '../records';
 import {
   checkCellCount,
@@ -120,10 +119,6 @@ export async function readCsv(bytes: Buffer, reading: Reading) {
     // The outline shows a fault at the file's end in a fraction of the time.
     await readRows(bytes, topEncoding, delimiter, outliner(delimiter));
   }
-  const encoding = encodingOf(bytes);
-  const rows = await readRows(bytes, encoding, delimiter);
-  if (mayBeGarbled(bytes, encoding)) {
-    rows.forEach(row => refuseGarbled(row.cells.join(), row.number));
-  }
+  const rows = await readRows(bytes, encodingOf(bytes), delimiter);
   return readSheets([{ rows, delimited: true }], reading);
 }

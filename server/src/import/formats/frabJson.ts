@@ -1,10 +1,10 @@
-import { checkedText } from '../garbled';
+import { decode } from '../decode';
 import type { Reading } from '../records';
 import { parsing, wrongFormat } from '../refusals';
 import { child, listOf, readFrab } from './frab';
 
 export async function readFrabJson(bytes: Buffer, reading: Reading) {
-  const json = checkedText(bytes);
+  const json = decode(bytes);
   // Parsing takes far more memory than the text, so other JSON is turned away unparsed.
   const root =
     json.includes('"conference"') &&

@@ -1,6 +1,6 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { Refusal } from '../../refusal';
-import { checkedText } from '../garbled';
+import { decode } from '../decode';
 import type { Reading } from '../records';
 import { checkRowCount, damaged, parsing, wrongFormat } from '../refusals';
 import { child, listOf, readFrab } from './frab';
@@ -24,7 +24,7 @@ const withHtmlAsText = (xml: string) =>
   );
 
 export async function readFrabXml(bytes: Buffer, reading: Reading) {
-  const xml = checkedText(bytes);
+  const xml = decode(bytes);
   const root = xml.search(/<schedule[\s>/]/);
   if (xml.slice(0, root < 0 ? undefined : root).includes('<!ENTITY')) {
     throw new Refusal(

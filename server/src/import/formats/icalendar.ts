@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { groupBy } from '@congress/core/collections';
 import { SECOND } from '@congress/core/time/zone';
 import { instantIn, isZone } from '../clock';
-import { checkedText } from '../garbled';
+import { decode } from '../decode';
 import { plainText } from '../markup';
 import type { Fault, Place } from '../problems';
 import type { ProgrammeFile, Reading, SessionRecord } from '../records';
@@ -17,7 +17,7 @@ function unfolded(bytes: Buffer) {
   const joined = bytes
     .toString('latin1')
     .replace(new RegExp(`\r?${lineEnd}[ \t]`, 'g'), '');
-  return checkedText(Buffer.from(joined, 'latin1'))
+  return decode(Buffer.from(joined, 'latin1'))
     .split(lineEnd)
     .map(line => line.trimEnd())
     .join('\n');
