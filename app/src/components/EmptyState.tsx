@@ -24,11 +24,11 @@ export function EmptyState({
   return (
     <View testID={testID} style={styles.empty}>
       {Symbol && <Symbol size={48} strokeWidth={1.5} color={colors.accent} />}
-      <AppText size={18} weight="medium" center>
+      <AppText size={18} weight="medium" center style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText size={14} color="secondary" center>
+        <AppText size={14} color="secondary" center style={styles.text}>
           {message}
         </AppText>
       ) : null}
@@ -45,4 +45,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xl,
   },
+  text: { alignSelf: 'stretch' },
 });
