@@ -264,3 +264,21 @@ test('a filter that is ticked on and off again and again leaves the list whole',
   assert.equal(await page.getByTestId('programme-row').count(), 3);
   await page.context().close();
 });
+
+test('the grid opens on sessions, even where a distant room starts hours earlier', async () => {
+  const page = await openAt('2027-03-18T12:00Z', [
+    { title: 'Morning run', room: 'Park', ...slot(6, 5) },
+    ...[1, 2, 3, 4].map(n => ({
+      title: `Lecture ${n}`,
+      room: `Hall ${n}`,
+      ...slot(6, 14),
+    })),
+    { title: 'Dinner', room: 'Hall 1', ...slot(6, 21) },
+  ]);
+  await page.getByTestId('programme-view').click();
+  const lecture = page
+    .getByTestId('grid-cell')
+    .filter({ hasText: 'Lecture 1' });
+  await eventually(async () => (await lecture.boundingBox())!.y < 400);
+  await page.context().close();
+});

@@ -57,7 +57,21 @@ export function DayGrid({ programme, sessions, now }: Props) {
   const nowY = now === null ? -1 : yOf(now);
   const showsNow = now !== null && nowY >= 0 && nowY <= height;
 
-  const [startY] = useState(Math.max(0, Math.min(nowY, height) - hourHeight));
+  const [startY] = useState(() => {
+    const firstY = Math.min(
+      ...grid.blocks
+        .filter(
+          ({ lane }) => lane === 0 || (lane + 1) * laneWidth < screen.width,
+        )
+        .map(({ startsAt }) => yOf(startsAt)),
+    );
+    // An early session in a distant room must not open the day on an empty screen.
+    const dayY = firstY > screen.height / 2 ? firstY : 0;
+    return Math.max(
+      0,
+      Math.min(now === null ? dayY : nowY, height) - hourHeight,
+    );
+  });
   const [x, setX] = useState(0);
   const [y, setY] = useState(0);
   const down = useRef<ScrollView>(null);
