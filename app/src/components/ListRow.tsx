@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Icon } from '../assets/icons';
 import { spacing } from '../styles/spacing';
 import { useColors } from '../styles/theme';
-import { AppText } from './AppText';
+import { RowText } from './RowText';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
@@ -28,14 +28,7 @@ export function ListRow({
   return (
     <Touchable {...props} style={[styles.row, style]}>
       {Symbol ? <Symbol size={22} color={colors.accent} /> : left}
-      <View style={styles.words}>
-        <AppText weight="medium">{label}</AppText>
-        {detail ? (
-          <AppText size={14} color="secondary">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText title={label} detail={detail} />
       {right}
     </Touchable>
   );
@@ -48,5 +41,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  words: { flex: 1 },
 });

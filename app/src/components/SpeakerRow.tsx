@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { appearancesOf } from '@congress/core/programme/faculty';
 import type { Speaker } from '@congress/core/programme/model';
 import { ForwardIcon } from '../assets/icons';
@@ -11,6 +11,7 @@ import { spacing } from '../styles/spacing';
 import { useColors } from '../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { RowText } from './RowText';
 import { SpeakerAvatar } from './SpeakerAvatar';
 import { Touchable } from './Touchable';
 
@@ -30,15 +31,13 @@ export function SpeakerName({
       style={styles.row}
     >
       <SpeakerAvatar speaker={speaker} />
-      <View style={styles.words}>
-        <AppText weight="medium">{speaker.name}</AppText>
-        {speaker.affiliation ? (
-          <AppText size={14} color="secondary" numberOfLines={2}>
-            {speaker.affiliation}
-          </AppText>
-        ) : null}
+      <RowText
+        title={speaker.name}
+        detail={speaker.affiliation}
+        detailLines={2}
+      >
         {children}
-      </View>
+      </RowText>
       <ForwardIcon size={20} color={useColors().secondary} />
     </Touchable>
   );
@@ -77,5 +76,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  words: { flex: 1 },
 });

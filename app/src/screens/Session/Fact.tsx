@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ForwardIcon, type Icon } from '../../assets/icons';
-import { AppText } from '../../components/AppText';
+import { RowText } from '../../components/RowText';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../styles/spacing';
 import { useColors } from '../../styles/theme';
@@ -20,14 +20,7 @@ export function Fact({ icon: Symbol, text, detail, onPress, testID }: Props) {
   return (
     <Row testID={testID} onPress={onPress} style={styles.row}>
       <Symbol size={20} color={colors.accent} />
-      <View style={styles.words}>
-        <AppText weight="medium">{text}</AppText>
-        {detail ? (
-          <AppText size={14} color="secondary">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText title={text} detail={detail} />
       {onPress && <ForwardIcon size={20} color={colors.secondary} />}
     </Row>
   );
@@ -40,5 +33,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 6,
   },
-  words: { flex: 1 },
 });
