@@ -11,6 +11,8 @@ const AT_ONCE =
   Number(process.env.TEST_JOBS) || Math.min(4, availableParallelism());
 /** Ends a job that hangs. */
 const PATIENCE_MS = 25 * 60_000;
+/** Compilers and linters otherwise spend much of their time collecting garbage. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const reports = mkdtempSync(join(tmpdir(), 'congress-reports-'));
 process.on('exit', () => rmSync(reports, { recursive: true, force: true }));
@@ -76,7 +78,7 @@ async function runJob({ name, command, cwd = ROOT, env, outcomes }) {
   const start = Date.now();
   const child = spawn(command[0], command.slice(1), {
     cwd,
-    env: { ...process.env, ...env },
+    env: { ...process.env, NODE_OPTIONS, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
     timeout: PATIENCE_MS,
   });

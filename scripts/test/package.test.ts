@@ -14,6 +14,8 @@ const env = Object.fromEntries(
     ([name]) => !/^(npm_(package|lifecycle|config_local)|NODE_TEST)/.test(name),
   ),
 );
+// Each install may compile SQLite, which needn't be fast here.
+Object.assign(env, { CFLAGS: '-O0', CXXFLAGS: '-O0' });
 const run = (cwd: string, [program, ...args]: string[]) =>
   execFileSync(program!, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
 

@@ -53,6 +53,7 @@ for (const platform of ['android', 'ios']) {
       );
       execFileSync(hermesc, [
         '-w',
+        '-O0',
         '-emit-binary',
         '-out',
         `${bundle}.hbc`,
